@@ -1,0 +1,39 @@
+import { createRange, sumBy } from '../arrays';
+import { type MonthIndex, toMonthIndex } from '../calendar/calendar';
+import { fromCents } from '../money/money';
+import { getDebtFreeDate, type Plan } from '../plans/plan';
+import {
+  buildAsTodaySchedules,
+  buildPlanSchedules,
+  getClosingBalanceCents,
+  type LoanSchedule,
+} from '../plans/schedule';
+import { getPlannedLoans, type RunResult } from '../runs/run';
+import { type ChartPoint, sampleEvenly } from './chartScale';
+
+const MAX_CURVE_POINTS = 60;
+
+/** Samples the total balance; x is a MonthIndex, starting in the month before the run. */
+function buildCurve(
+  schedules: readonly LoanSchedule[],
+  run: RunResult,
+  endIndex: MonthIndex,
+): ChartPoint[] {
+  const startIndex = toMonthIndex(run.inputsSnapshot.today) - 1;
+  return sampleEvenly(createRange(startIndex, endIndex), MAX_CURVE_POINTS).map((x) => ({
+    x,
+    y: fromCents(sumBy(schedules, (schedule) => getClosingBalanceCents(schedule, x))),
+  }));
+}
+
+export function buildPlanCurve(run: RunResult, plan: Plan): ChartPoint[] {
+  const schedules = buildPlanSchedules(plan, getPlannedLoans(run), run.inputsSnapshot.today);
+  return buildCurve(schedules, run, toMonthIndex(getDebtFreeDate(plan)));
+}
+
+/** A baseline that never ends is drawn for as long as the chosen plan. */
+export function buildAsTodayCurve(run: RunResult): ChartPoint[] {
+  const { loans, today } = run.inputsSnapshot;
+  const endDate = run.asToday.debtFreeDate ?? getDebtFreeDate(run);
+  return buildCurve(buildAsTodaySchedules(run.asToday, loans, today), run, toMonthIndex(endDate));
+}

@@ -1,0 +1,42 @@
+import { compareDays, type Day } from '../calendar/calendar';
+import { getDebtFreeDate, type Plan, STRATEGIES, type Strategy } from '../plans/plan';
+import type { RunResult } from '../runs/run';
+
+/** Null figures mean that a loan never clears at today's payment. */
+export interface ComparisonOption {
+  key: Strategy | 'as_today';
+  payment: number;
+  firstPayoffDate: Day | null;
+  debtFreeDate: Day | null;
+  totalInterest: number | null;
+}
+
+function findFirstPayoffDate(loans: readonly { payoffDate: Day | null }[]): Day | null {
+  return loans.flatMap((loan) => loan.payoffDate ?? []).sort(compareDays)[0] ?? null;
+}
+
+/** Returns the run's plans in a fixed order, whichever is chosen. */
+export function listPlans(run: RunResult): Plan[] {
+  return STRATEGIES.flatMap((strategy) =>
+    [run, ...run.alternatives].filter((plan) => plan.strategy === strategy),
+  );
+}
+
+export function buildComparison(run: RunResult): ComparisonOption[] {
+  return [
+    {
+      key: 'as_today',
+      payment: run.previousTotal,
+      firstPayoffDate: findFirstPayoffDate(run.asToday.loans),
+      debtFreeDate: run.asToday.debtFreeDate,
+      totalInterest: run.asToday.totalInterest,
+    },
+    ...listPlans(run).map((plan) => ({
+      key: plan.strategy,
+      payment: plan.totalPayment,
+      firstPayoffDate: findFirstPayoffDate(plan.allocations),
+      debtFreeDate: getDebtFreeDate(plan),
+      totalInterest: plan.totalInterest,
+    })),
+  ];
+}

@@ -1,0 +1,31 @@
+import { type Day, getNextDueMonth, toMonthIndex } from '../calendar/calendar';
+import { projectAsToday } from '../plans/asToday';
+import { calculateLevelPayment, calculatePayoffMonths } from './amortization';
+import type { LoanSnapshot } from './loan';
+
+// Escrow typically adds 15% or more, which ends a mortgage well before its term.
+const ESCROW_PAYMENT_RATIO = 1.15;
+const ESCROW_MONTHS_EARLY = 12;
+
+export interface Payoff {
+  date: Day;
+  paymentCount: number;
+}
+
+/** Returns when the current payment clears the loan, or null if it never does. */
+export function findPayoff(loan: LoanSnapshot, today: Day): Payoff | null {
+  const date = projectAsToday([loan], today).debtFreeDate;
+  if (date === null) return null;
+  return { date, paymentCount: toMonthIndex(date) - getNextDueMonth(today, loan.dueDay) + 1 };
+}
+
+/** True for a mortgage payment that is too large to be principal and interest alone. */
+export function isEscrowLikelyIncluded(loan: LoanSnapshot): boolean {
+  if (loan.type !== 'mortgage') return false;
+  const { balance, aprPct, termMonths, currentPayment } = loan;
+  const payoffMonths = calculatePayoffMonths(balance, aprPct, currentPayment) ?? Infinity;
+  return (
+    currentPayment >= calculateLevelPayment(balance, aprPct, termMonths) * ESCROW_PAYMENT_RATIO &&
+    payoffMonths <= termMonths - ESCROW_MONTHS_EARLY
+  );
+}

@@ -1,11 +1,12 @@
 import { toMonthIndex } from '../calendar/calendar';
 import { MAX_TERM_MONTHS } from '../limits';
+import { type BudgetSettings, getBudget, getLoanRule, setLoanRule } from './budget';
+import { findDebtFreeCap } from './debtFreeBy';
 import { sumCurrentPayments } from '../loans/totals';
 import { addMoney, subtractMoney, toCents } from '../money/money';
 import type { PlanInputs } from '../plans/plan';
 import type { Block, Warning } from '../plans/warning';
-import { type BudgetSettings, getBudget, getLoanRule, setLoanRule } from './budget';
-import { findDebtFreeCap } from './debtFreeBy';
+import { getKeptLoans } from '../refinance/closing';
 
 export type BudgetFix =
   | { kind: 'set_cap' | 'raise_cap'; cap: number }
@@ -69,8 +70,7 @@ function findPayoffFixes(
   return findUnderpaymentFixes(loanId, workingPayment, inputs.settings);
 }
 
-/** Lists the budget changes that address `alert`, each with its exact figure. */
-export function findFixes(alert: Block | Warning, inputs: PlanInputs): BudgetFix[] {
+function findCandidateFixes(alert: Block | Warning, inputs: PlanInputs): BudgetFix[] {
   const { settings } = inputs;
   switch (alert.code) {
     case 'cap_required':
@@ -103,6 +103,21 @@ export function findFixes(alert: Block | Warning, inputs: PlanInputs): BudgetFix
     default:
       return [];
   }
+}
+
+/** Lists the budget changes that address `alert`, each with its exact figure. */
+export function findFixes(alert: Block | Warning, inputs: PlanInputs): BudgetFix[] {
+  const keptLoanIds = getKeptLoans(inputs).map((loan) => loan.id);
+  return findCandidateFixes(alert, inputs).filter(
+    (fix) => !('loanId' in fix) || keptLoanIds.includes(fix.loanId),
+  );
+}
+
+export function canRefinanceHelp(alert: Block | Warning): boolean {
+  if (alert.code === 'near_cap') return alert.clearingBuffer === null;
+  return ['minimums_exceed_budget', 'never_pays_off', 'no_reduction', 'small_saving'].includes(
+    alert.code,
+  );
 }
 
 export function applyFix(settings: BudgetSettings, fix: BudgetFix): BudgetSettings {

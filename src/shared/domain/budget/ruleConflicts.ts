@@ -1,11 +1,12 @@
+import { createEmptyRule, getLoanRule, type LoanRule } from './budget';
+import type { Month, MonthIndex } from '../calendar/calendar';
 import type { LoanSnapshot } from '../loans/loan';
 import { createAvalancheOrder, simulateOrder } from '../plans/extraOrder';
 import { getClearByMonth } from '../plans/loanRules';
 import type { PlanInputs } from '../plans/plan';
-import { toPlanMonth } from '../plans/planCalendar';
+import { createPlanCalendar, toPlanMonth } from '../plans/planCalendar';
 import { createPlanSetup, sumRequiredPayments } from '../plans/planSetup';
-import { applyScenario } from '../refinance/closing';
-import { createEmptyRule, type LoanRule } from './budget';
+import { applyScenario, getKeptLoans } from '../refinance/closing';
 
 export type RuleConflict =
   | { field: 'atMost'; reason: 'under_minimum' | 'under_floor' | 'under_clear_by'; amount: number }
@@ -31,6 +32,27 @@ export function findClearByFloor(
   );
   if (!outcome || outcome.payoffMonth > toPlanMonth(setup.calendar, clearByMonth)) return null;
   return sumRequiredPayments({ ...setup, loans: [outcome.loan] });
+}
+
+/** Returns month 1, the first month to which a rule can apply. */
+export function getFirstRuleMonth(inputs: PlanInputs): MonthIndex {
+  return createPlanCalendar(applyScenario(inputs), inputs.today).firstMonthIndex;
+}
+
+/** Returns a loan whose clear-by date would become unreachable if `month` were lean. */
+export function findLeanMonthConflict(month: Month, inputs: PlanInputs): LoanSnapshot | undefined {
+  const { settings } = inputs;
+  const leanInputs = {
+    ...inputs,
+    settings: { ...settings, leanMonths: [...settings.leanMonths, month] },
+  };
+  return getKeptLoans(inputs).find((loan) => {
+    const rule = getLoanRule(settings.loanRules, loan.id);
+    return (
+      findClearByFloor(rule, loan, inputs) !== null &&
+      findClearByFloor(rule, loan, leanInputs) === null
+    );
+  });
 }
 
 export function findRuleConflict(

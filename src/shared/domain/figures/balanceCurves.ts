@@ -1,4 +1,5 @@
 import { createRange, sumBy } from '../arrays';
+import { type ChartPoint, sampleEvenly } from './chartScale';
 import { type MonthIndex, toMonthIndex } from '../calendar/calendar';
 import { fromCents } from '../money/money';
 import { getDebtFreeDate, type Plan } from '../plans/plan';
@@ -9,7 +10,6 @@ import {
   type LoanSchedule,
 } from '../plans/schedule';
 import { getPlannedLoans, type RunResult } from '../runs/run';
-import { type ChartPoint, sampleEvenly } from './chartScale';
 
 const MAX_CURVE_POINTS = 60;
 

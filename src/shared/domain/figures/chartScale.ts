@@ -6,6 +6,12 @@ export interface ChartPoint {
   y: number;
 }
 
+interface ChartScale {
+  domain: { x: [number, number]; y: [number, number] };
+  monthTicks: MonthIndex[];
+  amountTicks: number[];
+}
+
 const AMOUNT_INTERVAL_COUNT = 4;
 const MONTH_TICK_STEPS = [1, 2, 3, 6, 12, 24, 36, 60, 120];
 
@@ -16,7 +22,7 @@ export function sampleEvenly<Item>(items: readonly Item[], maxCount: number): It
 }
 
 /** Returns round, evenly spaced ticks that span `values`. */
-export function createAmountTicks(values: readonly number[]): number[] {
+function createAmountTicks(values: readonly number[]): number[] {
   const highest = Math.max(1, ...values);
   // A span of at least 2% keeps three-digit compact labels distinct.
   const lowest = Math.min(highest * 0.98, ...values);
@@ -29,11 +35,21 @@ export function createAmountTicks(values: readonly number[]): number[] {
 }
 
 /** Returns about `maxCount` months on calendar boundaries: quarters, Januaries and so on. */
-export function createMonthTicks(
-  first: MonthIndex,
-  last: MonthIndex,
-  maxCount: number,
-): MonthIndex[] {
+function createMonthTicks(first: MonthIndex, last: MonthIndex, maxCount: number): MonthIndex[] {
   const step = MONTH_TICK_STEPS.find((months) => (last - first) / months < maxCount) ?? 240;
   return createRange(Math.ceil(first / step), Math.floor(last / step)).map((index) => index * step);
+}
+
+export function createChartScale(
+  points: readonly ChartPoint[],
+  maxMonthTickCount: number,
+): ChartScale {
+  const firstX = Math.min(...points.map(({ x }) => x));
+  const lastX = Math.max(...points.map(({ x }) => x));
+  const amountTicks = createAmountTicks(points.map(({ y }) => y));
+  return {
+    domain: { x: [firstX, lastX], y: [Math.min(...amountTicks), Math.max(...amountTicks)] },
+    monthTicks: createMonthTicks(firstX, lastX, maxMonthTickCount),
+    amountTicks,
+  };
 }

@@ -1,5 +1,11 @@
 import { compareDays, type Day } from '../calendar/calendar';
-import { getDebtFreeDate, type Plan, STRATEGIES, type Strategy } from '../plans/plan';
+import {
+  calculateSaving,
+  getDebtFreeDate,
+  type Plan,
+  STRATEGIES,
+  type Strategy,
+} from '../plans/plan';
 import type { RunResult } from '../runs/run';
 
 /** Null figures mean that a loan never clears at today's payment. */
@@ -9,6 +15,7 @@ export interface ComparisonOption {
   firstPayoffDate: Day | null;
   debtFreeDate: Day | null;
   totalInterest: number | null;
+  saving: number | null;
 }
 
 function findFirstPayoffDate(loans: readonly { payoffDate: Day | null }[]): Day | null {
@@ -30,6 +37,7 @@ export function buildComparison(run: RunResult): ComparisonOption[] {
       firstPayoffDate: findFirstPayoffDate(run.asToday.loans),
       debtFreeDate: run.asToday.debtFreeDate,
       totalInterest: run.asToday.totalInterest,
+      saving: null,
     },
     ...listPlans(run).map((plan) => ({
       key: plan.strategy,
@@ -37,6 +45,7 @@ export function buildComparison(run: RunResult): ComparisonOption[] {
       firstPayoffDate: findFirstPayoffDate(plan.allocations),
       debtFreeDate: getDebtFreeDate(plan),
       totalInterest: plan.totalInterest,
+      saving: calculateSaving(run.asToday, plan.totalInterest, run.refinance?.offer.fees ?? 0),
     })),
   ];
 }

@@ -1,12 +1,12 @@
+import { getById } from '../arrays';
+import { getFirstPlanMonth, getOneOffExtra, type Step } from './steps';
 import { getLoanRule } from '../budget/budget';
 import { getNextDueMonth, type MonthIndex, toMonthIndex } from '../calendar/calendar';
 import type { LoanSnapshot } from '../loans/loan';
-import { getById } from '../arrays';
 import { subtractMoney } from '../money/money';
 import { getClearByMonth } from '../plans/loanRules';
 import type { Allocation } from '../plans/plan';
 import { getPlannedLoans, type RunResult } from '../runs/run';
-import { getFirstPlanMonth, getOneOffExtra, type Step } from './steps';
 
 /** A budget rule, with the plan's figure that shows how it was kept. */
 export type RuleOutcome =

@@ -1,4 +1,7 @@
 import { getById } from '../arrays';
+import { buildRuleOutcomes, type RuleOutcome } from './ruleOutcomes';
+import { buildSplit, type SplitLine } from './split';
+import { buildSteps, getFirstPlanMonth, type MonthKind, type Step } from './steps';
 import { getBudget } from '../budget/budget';
 import { type Day, type MonthIndex, toMonthIndex } from '../calendar/calendar';
 import type { LoanSnapshot } from '../loans/loan';
@@ -6,9 +9,6 @@ import { sumBalances } from '../loans/totals';
 import { addMoney, subtractMoney } from '../money/money';
 import { calculateSaving, getDebtFreeDate } from '../plans/plan';
 import { getPlannedLoans, type RunResult } from '../runs/run';
-import { buildRuleOutcomes, type RuleOutcome } from './ruleOutcomes';
-import { buildSplit, type SplitLine } from './split';
-import { buildSteps, getFirstPlanMonth, type MonthKind, type Step } from './steps';
 
 /** What the result screen and the PDF both show of a run. */
 export interface RunFigures {

@@ -1,11 +1,11 @@
 import { getById } from '../arrays';
+import { getFirstPlanMonth } from './steps';
 import { getLoanRule } from '../budget/budget';
 import { type Day, getNextDueMonth, type MonthIndex, toMonthIndex } from '../calendar/calendar';
 import type { LoanSnapshot } from '../loans/loan';
 import { subtractMoney } from '../money/money';
 import type { Allocation } from '../plans/plan';
 import { getPlannedLoans, type RunResult } from '../runs/run';
-import { getFirstPlanMonth } from './steps';
 
 /** Why a loan gets its month 1 payment. */
 export type SplitReason =
@@ -90,10 +90,11 @@ function findReason(
     : { kind: 'waiting', extraFromMonthIndex };
 }
 
+/** Returns the loans that get extra first, largest extra first, then the rest in entry order. */
 export function buildSplit(run: RunResult): SplitLine[] {
   const plannedLoans = getPlannedLoans(run);
   const firstPlanMonth = getFirstPlanMonth(run);
-  return run.allocations.map((allocation) => {
+  const lines = run.allocations.map((allocation) => {
     const loan = getById(plannedLoans, allocation.loanId);
     const minimum = Math.min(allocation.payment, loan.minPayment);
     return {
@@ -108,4 +109,5 @@ export function buildSplit(run: RunResult): SplitLine[] {
       reason: findReason(run, loan, allocation, firstPlanMonth),
     };
   });
+  return lines.sort((left, right) => right.extra - left.extra);
 }

@@ -1,3 +1,4 @@
+import { getById } from '../arrays';
 import {
   type Day,
   getNextDueMonth,
@@ -5,7 +6,6 @@ import {
   toMonth,
   toMonthIndex,
 } from '../calendar/calendar';
-import { getById } from '../arrays';
 import { getLastPromoMonth, type LoanSnapshot } from '../loans/loan';
 import { sumMoney } from '../money/money';
 import type { Allocation } from '../plans/plan';

@@ -1,5 +1,5 @@
-import type { Day } from '../calendar/calendar';
 import type { Loan, LoanDetails } from './loan';
+import type { Day } from '../calendar/calendar';
 
 export interface EditTime {
   today: Day;

@@ -1,7 +1,8 @@
-import { type Day, getNextDueMonth, toMonthIndex } from '../calendar/calendar';
-import { projectAsToday } from '../plans/asToday';
 import { calculateLevelPayment, calculatePayoffMonths } from './amortization';
 import type { LoanSnapshot } from './loan';
+import { type Day, getNextDueMonth, toMonthIndex } from '../calendar/calendar';
+import { subtractMoney } from '../money/money';
+import { projectAsToday } from '../plans/asToday';
 
 // Escrow typically adds 15% or more, which ends a mortgage well before its term.
 const ESCROW_PAYMENT_RATIO = 1.15;
@@ -19,13 +20,14 @@ export function findPayoff(loan: LoanSnapshot, today: Day): Payoff | null {
   return { date, paymentCount: toMonthIndex(date) - getNextDueMonth(today, loan.dueDay) + 1 };
 }
 
-/** True for a mortgage payment that is too large to be principal and interest alone. */
-export function isEscrowLikelyIncluded(loan: LoanSnapshot): boolean {
-  if (loan.type !== 'mortgage') return false;
+/** Returns the excess of a mortgage payment that is too large to be principal and interest. */
+export function findLikelyEscrow(loan: LoanSnapshot): number | null {
+  if (loan.type !== 'mortgage') return null;
   const { balance, aprPct, termMonths, currentPayment } = loan;
   const payoffMonths = calculatePayoffMonths(balance, aprPct, currentPayment) ?? Infinity;
-  return (
-    currentPayment >= calculateLevelPayment(balance, aprPct, termMonths) * ESCROW_PAYMENT_RATIO &&
-    payoffMonths <= termMonths - ESCROW_MONTHS_EARLY
-  );
+  const levelPayment = calculateLevelPayment(balance, aprPct, termMonths);
+  const isLikely =
+    currentPayment >= levelPayment * ESCROW_PAYMENT_RATIO &&
+    payoffMonths <= termMonths - ESCROW_MONTHS_EARLY;
+  return isLikely ? subtractMoney(currentPayment, levelPayment) : null;
 }

@@ -1,7 +1,7 @@
 import { sumBy } from '../arrays';
+import { getActivePromo, isOpenLoan, type LoanDetails } from './loan';
 import type { Day } from '../calendar/calendar';
 import { sumMoney } from '../money/money';
-import { getActivePromo, isOpenLoan, type LoanDetails } from './loan';
 
 export function sumBalances(loans: readonly LoanDetails[]): number {
   return sumMoney(loans, (loan) => loan.balance);

@@ -33,7 +33,7 @@ function normalizeText(text: string, kind: NumberKind): string {
       .replace(/٫/g, '.')
       .replace(/[’٬]/g, "'")
       .trim()
-      .replace(kind === 'rate' ? PERCENT_AFFIX : CURRENCY_AFFIX, '')
+      .replace(kind === 'money' ? CURRENCY_AFFIX : PERCENT_AFFIX, '')
       .trim()
   );
 }

@@ -1,3 +1,7 @@
+import type { PlanInputs } from './plan';
+import { type PlanSetup, sumRequiredPayments } from './planSetup';
+import type { Simulation } from './simulate';
+import type { Block } from './warning';
 import {
   type BudgetSettings,
   budgetSettingsSchema,
@@ -8,10 +12,6 @@ import { calculateLevelPayment } from '../loans/amortization';
 import { isOpenLoan, type LoanSnapshot, loanSnapshotSchema } from '../loans/loan';
 import { toCents } from '../money/money';
 import { hasMissingLoan, refinanceOfferSchema } from '../refinance/scenario';
-import type { PlanInputs } from './plan';
-import { type PlanSetup, sumRequiredPayments } from './planSetup';
-import type { Simulation } from './simulate';
-import type { Block } from './warning';
 
 function hasFloorAboveCap(loan: LoanSnapshot, settings: BudgetSettings): boolean {
   const { atLeast, atMost, isMinimumOnly } = getLoanRule(settings.loanRules, loan.id);

@@ -1,17 +1,18 @@
-import { fromCents, sumMoney } from '../money/money';
 import { findBudgetBlocks, findCapBlocks, findInputBlocks, findPayoffBlocks } from './blocks';
 import { createAvalancheOrder, createSnowballOrder, simulateOrder } from './extraOrder';
 import { simulateLowerMonthly } from './lowerMonthly';
 import { searchLowestCost } from './lowestCost';
+import type { LoanOutcome } from './monthlySteps';
 import { type Allocation, getStrategy, type Plan, type PlanInputs } from './plan';
 import type { PlanCalendar } from './planCalendar';
 import { createPlanSetup, type PlanSetup } from './planSetup';
 import { findComparisonWarnings, findLoanWarnings, findThresholdWarnings } from './planWarnings';
 import { createPortfolio, type Portfolio } from './portfolio';
 import { getInterestPaid, getPaymentAt, getPayoffDate, getStretches } from './repayment';
-import type { LoanOutcome, Simulation } from './simulate';
+import type { Simulation } from './simulate';
 import type { Task } from './task';
 import type { Block } from './warning';
+import { fromCents, sumMoney } from '../money/money';
 
 /** `plan` is null exactly when `blocks` is not empty. */
 export interface PlanResult {

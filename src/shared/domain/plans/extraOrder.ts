@@ -1,6 +1,6 @@
+import type { ExtraTarget } from './monthlySteps';
 import { getRateInMonth, type PlanLoan } from './planLoan';
 import type { PlanSetup } from './planSetup';
-import type { ExtraTarget } from './monthlySteps';
 import { type ExtraOrder, simulatePayments, type Simulation } from './simulate';
 
 type LoanComparator = (left: PlanLoan, right: PlanLoan, planMonth: number) => number;

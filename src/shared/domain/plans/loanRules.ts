@@ -1,9 +1,9 @@
+import { LEAD_IN_MONTH, type PlanCalendar, toPlanMonth } from './planCalendar';
+import { getRateInMonth, type PlanLoan } from './planLoan';
 import { type LoanRule, PROMO_END } from '../budget/budget';
 import { type MonthIndex, toMonthIndex } from '../calendar/calendar';
 import { getLastPromoMonth, type InterestTerms } from '../loans/loan';
 import { toCents } from '../money/money';
-import { LEAD_IN_MONTH, type PlanCalendar, toPlanMonth } from './planCalendar';
-import { getRateInMonth, type PlanLoan } from './planLoan';
 
 // A final balance under half a cent rounds to zero; the rest of that half absorbs float error.
 const ROUNDING_ALLOWANCE_CENTS = 0.4;

@@ -1,11 +1,11 @@
 import { sumBy } from '../arrays';
 import { MAX_TERM_MONTHS } from '../limits';
-import { calculateLevelPayment } from '../loans/amortization';
-import { toCents } from '../money/money';
+import type { LoanOutcome } from './monthlySteps';
 import type { PlanLoan } from './planLoan';
 import type { PlanSetup } from './planSetup';
-import type { LoanOutcome } from './monthlySteps';
 import { NO_BUDGET_POLICY, simulatePayments, type Simulation } from './simulate';
+import { calculateLevelPayment } from '../loans/amortization';
+import { toCents } from '../money/money';
 
 function calculateLevelCents({ source }: PlanLoan, termMonths: number): number {
   return toCents(calculateLevelPayment(source.balance, source.aprPct, termMonths));

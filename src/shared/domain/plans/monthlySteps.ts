@@ -1,6 +1,6 @@
-import { FINAL_LEFTOVER_SHARE } from '../loans/amortization';
 import { LEAD_IN_MONTH } from './planCalendar';
 import type { PlanLoan } from './planLoan';
+import { FINAL_LEFTOVER_SHARE } from '../loans/amortization';
 
 /** A loan in line for extra money, and the share (0 to 1) of what is left that it takes. */
 export interface ExtraTarget {

@@ -1,8 +1,8 @@
+import { type PlanCalendar, toPlanMonth } from './planCalendar';
 import { getNextDueMonth } from '../calendar/calendar';
 import { getMonthlyRate } from '../loans/amortization';
 import { getLastPromoMonth, type LoanSnapshot } from '../loans/loan';
 import { toCents } from '../money/money';
-import { type PlanCalendar, toPlanMonth } from './planCalendar';
 
 const NO_PROMO_MONTH = -1;
 

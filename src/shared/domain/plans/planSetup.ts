@@ -1,12 +1,12 @@
 import { sumBy } from '../arrays';
-import { type BudgetSettings, getBudget, getLoanRule } from '../budget/budget';
-import { type Day, type Month, toMonthIndex } from '../calendar/calendar';
-import type { LoanSnapshot } from '../loans/loan';
-import { fromCents, toCents } from '../money/money';
 import { applyLoanRule } from './loanRules';
 import { createPlanCalendar, type PlanCalendar, toPlanMonth } from './planCalendar';
 import { createPlanLoan, type PlanLoan } from './planLoan';
 import { NO_BUDGET_POLICY, type PaymentPolicy } from './simulate';
+import { type BudgetSettings, getBudget, getLoanRule } from '../budget/budget';
+import { type Day, type Month, toMonthIndex } from '../calendar/calendar';
+import type { LoanSnapshot } from '../loans/loan';
+import { fromCents, toCents } from '../money/money';
 
 /** The loans and rules of one goal, in the simulation's units. */
 export interface PlanSetup {

@@ -1,15 +1,15 @@
 import { getLoanRule, isAtAlertThreshold } from '../budget/budget';
 import { toMonth } from '../calendar/calendar';
 import { MAX_TERM_MONTHS } from '../limits';
-import { calculateLevelPayment } from '../loans/amortization';
-import { fromCents, subtractMoney, sumMoney, toCents } from '../money/money';
 import { getClearByMonth } from './loanRules';
+import type { LoanOutcome } from './monthlySteps';
 import { calculateSaving, type Plan } from './plan';
 import { fromPlanMonth } from './planCalendar';
 import { type PlanSetup, sumRequiredPayments } from './planSetup';
 import type { Portfolio } from './portfolio';
-import type { LoanOutcome } from './monthlySteps';
 import type { Warning } from './warning';
+import { calculateLevelPayment } from '../loans/amortization';
+import { fromCents, subtractMoney, sumMoney, toCents } from '../money/money';
 
 type PlanTotals = Omit<Plan, 'warnings'>;
 

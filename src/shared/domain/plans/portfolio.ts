@@ -1,9 +1,9 @@
-import { isOpenLoan, type LoanSnapshot } from '../loans/loan';
-import { sumCurrentPayments } from '../loans/totals';
-import { deductOwnCash, replaceRefinancedLoans } from '../refinance/closing';
-import { previewRefinance, type RefinancePreview } from '../refinance/preview';
 import { type AsToday, projectAsToday } from './asToday';
 import type { PlanInputs } from './plan';
+import { isOpenLoan, type LoanSnapshot } from '../loans/loan';
+import { sumCurrentPayments } from '../loans/totals';
+import { applyScenario, deductOwnCash } from '../refinance/closing';
+import { previewRefinance, type RefinancePreview } from '../refinance/preview';
 
 /** The part of a run that is the same for every strategy. */
 export interface Portfolio {
@@ -14,11 +14,12 @@ export interface Portfolio {
   refinance: RefinancePreview | null;
 }
 
-export function createPortfolio({ loans, scenario, today }: PlanInputs): Portfolio {
+export function createPortfolio(inputs: PlanInputs): Portfolio {
+  const { loans, scenario, today } = inputs;
   const openLoans = loans.filter(isOpenLoan);
   const refinance = scenario && previewRefinance(scenario, openLoans, today);
   return {
-    loans: replaceRefinancedLoans(openLoans, refinance),
+    loans: applyScenario(inputs),
     previousTotal: sumCurrentPayments(openLoans),
     asToday: projectAsToday(scenario ? deductOwnCash(scenario, openLoans) : openLoans, today),
     refinance,

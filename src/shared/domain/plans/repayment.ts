@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import { type Day, getDueDate } from '../calendar/calendar';
 import { MAX_PLAN_MONTHS } from '../limits';
-import { fromCents } from '../money/money';
-import { fromPlanMonth, type PlanCalendar } from './planCalendar';
 import type { LoanOutcome } from './monthlySteps';
+import { fromPlanMonth, type PlanCalendar } from './planCalendar';
 import { sumPaidCents } from './simulate';
+import { fromCents } from '../money/money';
 
 /** Runs of equal payments, from the loan's first due date after the run. */
 export const stretchesSchema = z

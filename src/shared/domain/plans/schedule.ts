@@ -1,11 +1,11 @@
 import { createRange, getById, groupBy } from '../arrays';
-import { type Day, getNextDueMonth, getYear, type MonthIndex } from '../calendar/calendar';
-import type { LoanSnapshot } from '../loans/loan';
-import { fromCents, sumMoney, toCents } from '../money/money';
 import type { AsToday } from './asToday';
 import type { Plan } from './plan';
 import { createPlanLoan, getRateInMonth } from './planLoan';
 import type { Stretch } from './repayment';
+import { type Day, getNextDueMonth, getYear, type MonthIndex } from '../calendar/calendar';
+import type { LoanSnapshot } from '../loans/loan';
+import { fromCents, sumMoney, toCents } from '../money/money';
 
 /** Parallel arrays with one element for each due date, from `firstMonthIndex`. */
 export interface LoanSchedule {
@@ -18,12 +18,8 @@ export interface LoanSchedule {
   balanceCents: number[];
 }
 
-export interface ScheduleAmounts {
-  payment: number;
-  interest: number;
-  principal: number;
-  balance: number;
-}
+export const SCHEDULE_COLUMNS = ['payment', 'interest', 'principal', 'balance'] as const;
+export type ScheduleAmounts = Record<(typeof SCHEDULE_COLUMNS)[number], number>;
 
 export interface ScheduleRow extends ScheduleAmounts {
   monthIndex: MonthIndex;

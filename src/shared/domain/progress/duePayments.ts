@@ -1,4 +1,7 @@
 import { createRange, groupBy } from '../arrays';
+import { getCutoffDay } from './accruals';
+import type { EntryInput } from './entry';
+import type { FollowedLoan } from './followedLoans';
 import {
   compareDays,
   type Day,
@@ -9,9 +12,6 @@ import {
 } from '../calendar/calendar';
 import { isOpenLoan, type LoanSnapshot } from '../loans/loan';
 import { fromCents, subtractMoney, sumMoney } from '../money/money';
-import { getCutoffDay } from './accruals';
-import type { EntryInput } from './entry';
-import type { FollowedLoan } from './followedLoans';
 
 export interface DuePayment {
   loan: LoanSnapshot;

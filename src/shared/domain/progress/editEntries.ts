@@ -1,10 +1,10 @@
 import { upsertById } from '../arrays';
 import type { Day } from '../calendar/calendar';
 import { MAX_AMOUNT } from '../limits';
-import type { Loan } from '../loans/loan';
-import { fromCents } from '../money/money';
 import type { Entry, EntryInput } from './entry';
 import { trackLoan, trackLoans } from './trackLoan';
+import type { Loan } from '../loans/loan';
+import { fromCents } from '../money/money';
 
 /** Recomputes `balanceAfter`, which an added, edited or deleted entry changes for all later ones. */
 export function recordBalances(

@@ -1,3 +1,4 @@
+import type { TrackedLoan } from './trackLoan';
 import { type Day, getNextDueMonth } from '../calendar/calendar';
 import { toCents } from '../money/money';
 import { projectAsToday } from '../plans/asToday';
@@ -10,7 +11,6 @@ import {
 import type { RefinancePreview } from '../refinance/preview';
 import { getChosenLoans } from '../refinance/scenario';
 import { getPlannedLoans, type Run } from '../runs/run';
-import type { TrackedLoan } from './trackLoan';
 
 /** A loan that still exists, beside its projection in the locked plan. */
 export interface FollowedLoan extends TrackedLoan {

@@ -1,9 +1,4 @@
 import { sumBy } from '../arrays';
-import { type Day, getDueDate, shiftDay, toMonthIndex } from '../calendar/calendar';
-import type { LoanSnapshot } from '../loans/loan';
-import { fromCents, sumMoney } from '../money/money';
-import { getLastMonthIndex } from '../plans/schedule';
-import type { Run } from '../runs/run';
 import { type DuePayment, listDuePayments } from './duePayments';
 import type { EntryInput } from './entry';
 import {
@@ -13,6 +8,11 @@ import {
   listFollowedLoans,
 } from './followedLoans';
 import type { TrackedLoan } from './trackLoan';
+import { type Day, getDueDate, shiftDay, toMonthIndex } from '../calendar/calendar';
+import type { LoanSnapshot } from '../loans/loan';
+import { fromCents, sumMoney } from '../money/money';
+import { getLastMonthIndex } from '../plans/schedule';
+import type { Run } from '../runs/run';
 
 const BADGE_TOLERANCE_PCT = 1;
 
@@ -69,10 +69,7 @@ function getComparedCents(
   const interestLine = loan.lines.findLast(
     (line) => line.kind === 'interest' && line.date === today,
   );
-  const interestCents = interestLine
-    ? Math.round(interestLine.balanceCents) -
-      Math.round(interestLine.balanceCents - interestLine.amountCents)
-    : 0;
+  const interestCents = interestLine?.amountCents ?? 0;
   return {
     actual: Math.max(0, actual - interestCents),
     projected: getProjectedCents(loan, yesterday),

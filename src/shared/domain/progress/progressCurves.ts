@@ -1,10 +1,10 @@
 import { createRange, sumBy } from '../arrays';
+import { type FollowedLoan, getActualCents, getProjectedCents } from './followedLoans';
+import type { Progress } from './progress';
 import { type Day, getDayOfMonth, getDueDate, toMonthIndex } from '../calendar/calendar';
 import { type ChartPoint, sampleEvenly } from '../figures/chartScale';
 import { fromCents } from '../money/money';
 import { getDebtFreeDate } from '../plans/plan';
-import { type FollowedLoan, getActualCents, getProjectedCents } from './followedLoans';
-import type { Progress } from './progress';
 
 export const CHART_RANGES = ['so_far', 'whole_plan'] as const;
 export type ChartRange = (typeof CHART_RANGES)[number];

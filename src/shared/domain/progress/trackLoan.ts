@@ -1,20 +1,20 @@
 import { groupBy } from '../arrays';
+import { type Accrual, getCutoffDay, listAccruals } from './accruals';
 import { compareDays, type Day } from '../calendar/calendar';
 import { MAX_AMOUNT } from '../limits';
+import type { EntryInput } from './entry';
 import { getMonthlyRate } from '../loans/amortization';
 import type { Loan, LoanSnapshot } from '../loans/loan';
 import { fromCents, toCents } from '../money/money';
-import { type Accrual, getCutoffDay, listAccruals } from './accruals';
-import type { EntryInput } from './entry';
 
 type LoanEvent = Accrual | EntryInput | { kind: 'refinance'; date: Day };
 
-/** Amounts are cents at full precision. */
 export interface HistoryLine {
   kind: LoanEvent['kind'];
-  loanId: string;
   date: Day;
+  /** Whole cents, so that the lines add up to the rounded balances. */
   amountCents: number;
+  /** At full precision. */
   balanceCents: number;
   /** Null for a line that the app derives. */
   entryId: string | null;
@@ -44,8 +44,9 @@ function replayEvents(loan: Loan, events: readonly LoanEvent[]): HistoryLine[] {
     let amountCents: number;
     if (event.kind === 'interest') {
       if (owedCents === 0 || event.aprPct === 0) continue;
-      amountCents = findInterestBasisCents(loan, lines, event.date) * getMonthlyRate(event.aprPct);
-      balanceCents += amountCents;
+      balanceCents +=
+        findInterestBasisCents(loan, lines, event.date) * getMonthlyRate(event.aprPct);
+      amountCents = Math.round(balanceCents) - owedCents;
     } else if (event.kind === 'statement') {
       amountCents = toCents(event.amount);
       balanceCents = amountCents;
@@ -57,7 +58,6 @@ function replayEvents(loan: Loan, events: readonly LoanEvent[]): HistoryLine[] {
     const entryId = 'id' in event ? event.id : null;
     lines.push({
       kind: event.kind,
-      loanId: loan.id,
       date: event.date,
       amountCents,
       balanceCents,

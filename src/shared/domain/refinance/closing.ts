@@ -1,10 +1,10 @@
+import { getChosenLoans, type RefinanceOffer } from './scenario';
 import { type Day, getDayOfMonth } from '../calendar/calendar';
 import { calculateLevelPayment } from '../loans/amortization';
 import { isOpenLoan, type LoanSnapshot, type LoanType } from '../loans/loan';
 import { sumBalances } from '../loans/totals';
 import { subtractMoney } from '../money/money';
 import type { PlanInputs } from '../plans/plan';
-import { getChosenLoans, type RefinanceOffer } from './scenario';
 
 function inferLoanType(chosenLoans: readonly LoanSnapshot[]): LoanType {
   const [type, ...otherTypes] = new Set(chosenLoans.map((loan) => loan.type));
@@ -33,21 +33,18 @@ export function createNewLoan(
   };
 }
 
-export function replaceRefinancedLoans(
-  loans: LoanSnapshot[],
-  refinance: { offer: RefinanceOffer; newLoan: LoanSnapshot } | null,
-): LoanSnapshot[] {
-  if (!refinance) return loans;
-  return [...loans.filter((loan) => !refinance.offer.loanIds.includes(loan.id)), refinance.newLoan];
+/** Returns the open loans that the scenario, if any, does not replace. */
+export function getKeptLoans({ loans, scenario }: PlanInputs): LoanSnapshot[] {
+  return loans.filter((loan) => isOpenLoan(loan) && !scenario?.loanIds.includes(loan.id));
 }
 
 /** Returns the open loans that a plan would pay, with the scenario's new loan in place. */
-export function applyScenario({ loans, scenario, today }: PlanInputs): LoanSnapshot[] {
-  const refinance = scenario && {
-    offer: scenario,
-    newLoan: createNewLoan(scenario, getChosenLoans(scenario, loans), today),
-  };
-  return replaceRefinancedLoans(loans.filter(isOpenLoan), refinance);
+export function applyScenario(inputs: PlanInputs): LoanSnapshot[] {
+  const { loans, scenario, today } = inputs;
+  const newLoans = scenario
+    ? [createNewLoan(scenario, getChosenLoans(scenario, loans), today)]
+    : [];
+  return [...getKeptLoans(inputs), ...newLoans];
 }
 
 /**

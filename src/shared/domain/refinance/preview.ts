@@ -12,7 +12,14 @@ import { daySchema } from '../schemas';
 import { calculateAprWithFees } from './aprWithFees';
 import { findBreakEven } from './breakEven';
 import { createNewLoan, deductOwnCash } from './closing';
-import { getChosenLoans, type RefinanceOffer, refinanceOfferSchema } from './scenario';
+import {
+  getChosenLoans,
+  hasMissingLoan,
+  type RefinanceOffer,
+  refinanceOfferSchema,
+  type Scenario,
+} from './scenario';
+import type { EditTime } from '../loans/editLoan';
 
 const LIKELY_TYPO_RATIO = 10;
 
@@ -111,4 +118,33 @@ export function previewRefinance(
         : null,
   };
   return { ...preview, warnings: findRefinanceWarnings(preview) };
+}
+
+/** Returns null for an offer whose loan is gone. */
+export function previewScenario(
+  offer: RefinanceOffer,
+  loans: readonly LoanSnapshot[],
+  today: Day,
+): RefinancePreview | null {
+  return hasMissingLoan(offer, loans) ? null : previewRefinance(offer, loans, today);
+}
+
+export function createScenario(
+  offer: RefinanceOffer,
+  loans: readonly LoanSnapshot[],
+  time: EditTime,
+): Scenario {
+  const { newPayment, interestBefore, interestAfter, breakEvenMonth } = previewRefinance(
+    offer,
+    loans,
+    time.today,
+  );
+  return {
+    ...offer,
+    newPayment,
+    interestBefore,
+    interestAfter,
+    breakEvenMonth,
+    createdAt: time.timestamp,
+  };
 }

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
+import { groupBy } from '../arrays';
 import { isOpenLoan, type LoanSnapshot } from '../loans/loan';
+import { sumBalances } from '../loans/totals';
 import {
   amountSchema,
   aprSchema,
@@ -46,4 +48,25 @@ export function hasMissingLoan(offer: RefinanceOffer, loans: readonly LoanSnapsh
     !offer.loanIds.every((loanId) => knownIds.has(loanId)) ||
     getChosenLoans(offer, loans).length === 0
   );
+}
+
+/** Groups the usable offers by the debt that they replace, at most `maxSize` to a group. */
+export function groupComparableOffers(
+  offers: readonly RefinanceOffer[],
+  loans: readonly LoanSnapshot[],
+  maxSize: number,
+): RefinanceOffer[][] {
+  const groups = groupBy(
+    offers.filter((offer) => !hasMissingLoan(offer, loans)),
+    (offer) => {
+      const chosenLoans = getChosenLoans(offer, loans);
+      return [
+        Math.min(offer.amount, sumBalances(chosenLoans)),
+        ...chosenLoans.map((loan) => loan.id),
+      ].join();
+    },
+  );
+  return [...groups.values()].flatMap((group) => [
+    ...groupBy(group, (offer) => Math.floor(group.indexOf(offer) / maxSize)).values(),
+  ]);
 }

@@ -1,3 +1,4 @@
+import { getPlannedLoans, type RecordedPlan, type Run, type RunResult } from './run';
 import type { BudgetSettings } from '../budget/budget';
 import { getActivePromo, type LoanSnapshot } from '../loans/loan';
 import { computePlan, type PlanResult } from '../plans/computePlan';
@@ -6,7 +7,6 @@ import { createPlanSetup } from '../plans/planSetup';
 import { createPortfolio } from '../plans/portfolio';
 import type { Task } from '../plans/task';
 import { SEVERITY_BY_CODE, type Warning } from '../plans/warning';
-import { getPlannedLoans, type RecordedPlan, type Run, type RunResult } from './run';
 
 function applyStrategy(settings: BudgetSettings, strategy: Strategy): BudgetSettings {
   return strategy === 'lower_monthly'

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { isOpenLoan, type LoanSnapshot } from '../loans/loan';
+import type { LoanSnapshot } from '../loans/loan';
 import { asTodaySchema } from '../plans/asToday';
 import { planInputsSchema, planSchema, STRATEGIES } from '../plans/plan';
 import { SEVERITIES, warningSchema } from '../plans/warning';
-import { replaceRefinancedLoans } from '../refinance/closing';
+import { getKeptLoans } from '../refinance/closing';
 import { refinancePreviewSchema } from '../refinance/preview';
 import { idSchema, timestampSchema } from '../schemas';
 
@@ -22,7 +22,7 @@ export type RunResult = z.infer<typeof runResultSchema>;
 
 /** Returns the loans that the run's plans pay: the open ones, after any refinance. */
 export function getPlannedLoans({ inputsSnapshot, refinance }: RunResult): LoanSnapshot[] {
-  return replaceRefinancedLoans(inputsSnapshot.loans.filter(isOpenLoan), refinance);
+  return [...getKeptLoans(inputsSnapshot), ...(refinance ? [refinance.newLoan] : [])];
 }
 
 function hasValidLoanReferences(run: RunResult): boolean {

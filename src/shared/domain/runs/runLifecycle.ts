@@ -1,7 +1,7 @@
-import { type Day, getNextDueDate, toMonthIndex } from '../calendar/calendar';
-import { hasSameDetails, isOpenLoan, type LoanSnapshot } from '../loans/loan';
-import { getStrategy, type PlanInputs, planInputsSchema, type Strategy } from '../plans/plan';
 import type { Run } from './run';
+import {  getNextDueDate, toMonthIndex } from '../calendar/calendar';
+import { hasSameDetails,  type LoanSnapshot } from '../loans/loan';
+import { getStrategy, type PlanInputs, planInputsSchema, type Strategy } from '../plans/plan';
 
 /** Returns the plan being followed. A stale plan can still be tracked. */
 export function findActiveRun(runs: readonly Run[]): Run | null {

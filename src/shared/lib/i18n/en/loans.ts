@@ -1,0 +1,87 @@
+export const loan = {
+  types: {
+    mortgage: 'Mortgage',
+    auto: 'Auto loan',
+    student: 'Student loan',
+    personal: 'Personal loan',
+    card: 'Credit card',
+    other: 'Other',
+  },
+  add: 'Add loan',
+  balance: 'Balance',
+  payment: 'Payment',
+  apr: 'APR',
+  termLeft: 'Term left',
+  nextDue: 'Next due {{date}}',
+  dueDay: 'Due day',
+  paidOff: 'Paid off',
+  refinanced: 'Refinanced',
+  neverPaysOff: 'Never pays off',
+  promo: '{{promoRate}} until {{date}}, then {{rate}}',
+} as const;
+
+export const dashboard = {
+  totalBalance: 'Total balance',
+  monthlyPayment: 'Monthly payment',
+  averageRate: 'Average rate',
+  yourLoans: 'Your loans',
+  empty: {
+    title: 'No loans yet',
+    message: 'Add each loan from its latest statement. It takes about a minute.',
+  },
+  threshold: {
+    title: 'Today’s payments reach your alert',
+    message: '{{total}} a month is at or above {{threshold}} of your {{cap}} cap.',
+    action: 'Review budget',
+  },
+  nextStep: {
+    overline: 'Next step',
+    budget: {
+      title: 'Set your budget',
+      text: 'Say what you can pay each month and see when you would finish.',
+    },
+    run: { title: 'Get your plan', text: 'See your new payment and exactly how it splits.' },
+    lock: { title: 'Lock your plan', text: 'Your latest run is ready to review and follow.' },
+  },
+  banner: {
+    locked: 'Locked plan · {{strategy}}',
+    debtFree: 'Debt-free {{month}}',
+    nextPayment: 'Next: {{amount}} to {{name}} on {{date}}',
+    nothingDue: 'Nothing more to log for now.',
+    stale: 'Plan stale – re-run',
+    staleText: 'Your loans changed. Re-run to refresh.',
+  },
+} as const;
+
+export const loanEditor = {
+  editTitle: 'Edit loan',
+  name: 'Name',
+  namePlaceholder: 'Such as Visa or Car',
+  type: 'Type',
+  term: 'Months left',
+  cardTermHint: 'A card has no set term. Enter how long you would give it, such as 60 months.',
+  minimum: 'Minimum payment',
+  minimumHint: 'The least your lender accepts each month. Enter 0 if it is deferred.',
+  payment: 'Monthly payment (principal and interest)',
+  suggestion: 'Suggested payment: {{amount}} clears it in {{term}}.',
+  useSuggestion: 'Use {{amount}}',
+  paymentBelowMinimum: 'This is below the {{minimum}} minimum.',
+  clears: 'This payment clears the loan in {{month}} ({{duration}}).',
+  neverClears:
+    'Interest is {{interest}} a month, so this payment does not clear the loan within 50 years. You can still save it, and a plan can pay more.',
+  escrowTitle: 'Does this include tax and insurance?',
+  escrow:
+    'It is {{amount}} more than this term needs. Enter only principal and interest in both payments, or the payoff date will look too early.',
+  startDate: 'Start date',
+  moreOptions: 'More options',
+  moreOptionsSummary: 'Promotional rate',
+  promoApr: 'Promotional APR',
+  promoHint: 'Leave it empty if there is none. The APR above applies afterwards.',
+  removePromo: 'Remove the promotion',
+  promoEnd: 'Last day of the promotion',
+  save: 'Save loan',
+  delete: 'Delete loan',
+  deleteTitle: 'Delete {{name}}?',
+  deleteMessage: 'Its logged payments and rules go with it, and a locked plan becomes stale.',
+  refinancedMessage: 'A refinance closed this loan. Its history is kept on Progress.',
+} as const;

@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { previewPlan } from '@/shared/domain/plans/computePlan';
+import { selectCreditBalance, selectPlanInputs } from '@/shared/lib/state/selectors';
+import { useAppState } from '@/shared/lib/state/StoreContext';
+import { AppText, Heading } from '@/shared/ui/components/AppText';
+import { Button } from '@/shared/ui/components/Button';
+import { SpreadRow } from '@/shared/ui/components/Layout';
+import { Footer } from '@/shared/ui/screen/Footer';
+import { TabHeader } from '@/shared/ui/screen/Header';
+import { Screen, ScreenList } from '@/shared/ui/screen/Screen';
+import { spacing } from '@/shared/ui/theme';
+
+import { InputsCard } from './components/InputsCard';
+import { PastRunRow } from './components/PastRunRow';
+import { PreChecks } from './components/PreChecks';
+import { SameInputsNotice } from './components/SameInputsNotice';
+import { useRunAction } from './useRunAction';
+
+export function OptimizeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const inputs = useAppState(selectPlanInputs);
+  const runs = useAppState((state) => state.runs);
+  const creditBalance = useAppState(selectCreditBalance);
+  const preview = useMemo(() => previewPlan(inputs), [inputs]);
+  const newestRunsFirst = useMemo(() => [...runs].reverse(), [runs]);
+  const runAction = useRunAction(preview.blocks);
+
+  return (
+    <Screen>
+      <TabHeader title={t('common.tabs.optimize')} />
+      <ScreenList
+        data={newestRunsFirst}
+        keyExtractor={(run) => run.id}
+        renderItem={({ item }) => <PastRunRow run={item} />}
+        header={
+          <>
+            {preview.plan ? (
+              <SameInputsNotice inputs={inputs} runs={runs} />
+            ) : (
+              <PreChecks alerts={preview.blocks} inputs={inputs} />
+            )}
+            <InputsCard inputs={inputs} />
+            {preview.plan && <PreChecks alerts={preview.plan.warnings} inputs={inputs} />}
+            {runs.length > 0 && <Heading>{t('optimize.pastRuns')}</Heading>}
+          </>
+        }
+      />
+      <Footer style={styles.footer}>
+        <SpreadRow>
+          <AppText variant="label" color="darkGrey">
+            {t('optimize.cost', { balance: creditBalance })}
+          </AppText>
+          <Button
+            variant="text"
+            label={t('optimize.getCredits')}
+            onPress={() => router.navigate('/credits')}
+          />
+        </SpreadRow>
+        <Button label={t('optimize.run')} isBusy={runAction.isPending} onPress={runAction.start} />
+      </Footer>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The tab bar below already clears the home indicator.
+  footer: { gap: 0, paddingTop: 0, paddingBottom: spacing.md },
+});

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { canRefinanceHelp } from '@/shared/domain/budget/fixes';
+import { getStrategy, type PlanInputs } from '@/shared/domain/plans/plan';
+import { type Block, getAlertSource, type Warning } from '@/shared/domain/plans/warning';
+import { applyScenario } from '@/shared/domain/refinance/closing';
+import { AlertList } from '@/shared/ui/components/AlertList';
+import { Caption, Heading } from '@/shared/ui/components/AppText';
+import { Column } from '@/shared/ui/components/Layout';
+import { Notice, type NoticeAction } from '@/shared/ui/components/Notice';
+
+interface Props {
+  alerts: readonly (Block | Warning)[];
+  inputs: PlanInputs;
+}
+
+export function PreChecks({ alerts, inputs }: Props): ReactNode {
+  const { t } = useTranslation();
+
+  function getActions(alert: Block | Warning): NoticeAction[] {
+    const linkBySource = {
+      loan: {
+        label: t(alert.loanId ? 'optimize.checks.openLoan' : 'loan.add'),
+        href: `/loans/${alert.loanId ?? 'new'}`,
+      },
+      budget: { label: t('optimize.checks.openBudget'), href: '/budget' },
+      scenario: {
+        label: t('optimize.checks.openScenario'),
+        href: `/scenarios/${inputs.scenario?.id}`,
+      },
+    };
+    const links: { label: string; href: string }[] = [linkBySource[getAlertSource(alert)]];
+    if (canRefinanceHelp(alert))
+      links.push({ label: t('budget.fixes.refinance'), href: '/scenarios/new?useInPlan=true' });
+    return links.map(({ label, href }) => ({ label, onPress: () => router.navigate(href) }));
+  }
+
+  return (
+    <Column>
+      <Heading>{t('optimize.checks.title')}</Heading>
+      {getStrategy(inputs.settings) === 'lowest_cost' && (
+        <Caption>{t('optimize.checks.searchNote')}</Caption>
+      )}
+      {alerts.length === 0 && <Notice tone="success" title={t('optimize.checks.clear')} />}
+      <AlertList
+        alerts={alerts}
+        loans={[...applyScenario(inputs), ...inputs.loans]}
+        getActions={getActions}
+      />
+    </Column>
+  );
+}

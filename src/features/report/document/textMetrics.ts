@@ -1,0 +1,47 @@
+export const FONT_SIZE = 8.5;
+export const LINE_HEIGHT = 12;
+
+// Upper bounds, in ems, for bold Manrope and the system fonts that stand in for it.
+const ASCII_WIDTH_CLASSES: [RegExp, number][] = [
+  [/[ .,:;'!|ijlI]/, 0.3],
+  [/[frt()-]/, 0.46],
+  [/[mwMW@%]/, 1.02],
+  [/[a-z0-9$]/, 0.63],
+];
+const ASCII_WIDTHS = Array.from(
+  { length: 128 },
+  (_, code) =>
+    ASCII_WIDTH_CLASSES.find(([pattern]) => pattern.test(String.fromCharCode(code)))?.[1] ?? 0.78,
+);
+const NON_ASCII_WIDTH = 1.1;
+
+/** The report has no script to measure with, so it reserves space from this overestimate. */
+export function estimateWidth(text: string, fontSize = FONT_SIZE): number {
+  let emWidth = 0;
+  for (let index = 0; index < text.length; index += 1) {
+    emWidth += ASCII_WIDTHS[text.charCodeAt(index)] ?? NON_ASCII_WIDTH;
+  }
+  return emWidth * fontSize;
+}
+
+export function estimateLineCount(text: string, maxWidth: number, fontSize = FONT_SIZE): number {
+  if (text.length * NON_ASCII_WIDTH * fontSize <= maxWidth) return 1;
+  let lineCount = 1;
+  let lineWidth = 0;
+  for (const word of text.split(' ')) {
+    const wordWidth = estimateWidth(word, fontSize);
+    if (lineWidth > 0 && lineWidth + wordWidth > maxWidth) {
+      lineCount += 1;
+      lineWidth = 0;
+    }
+    lineWidth += wordWidth;
+    // A word longer than the line breaks anywhere, wasting at most one character's width.
+    for (; lineWidth > maxWidth; lineWidth -= maxWidth - fontSize) lineCount += 1;
+    lineWidth += estimateWidth(' ', fontSize);
+  }
+  return lineCount;
+}
+
+export function estimateHeight(text: string, maxWidth: number): number {
+  return estimateLineCount(text, maxWidth) * LINE_HEIGHT;
+}

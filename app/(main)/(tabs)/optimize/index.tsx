@@ -1,0 +1,1 @@
+export { OptimizeScreen as default } from '@/features/optimize/OptimizeScreen';

@@ -1,0 +1,3 @@
+export { AppStack as default } from '@/shared/ui/screen/AppStack';
+
+export const unstable_settings = { anchor: '(tabs)' };

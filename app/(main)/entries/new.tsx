@@ -1,0 +1,1 @@
+export { EntryEditorScreen as default } from '@/features/progress/EntryEditorScreen';

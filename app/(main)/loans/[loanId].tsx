@@ -1,0 +1,1 @@
+export { LoanEditorScreen as default } from '@/features/loans/LoanEditorScreen';

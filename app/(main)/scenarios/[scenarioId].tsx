@@ -1,0 +1,1 @@
+export { ScenarioEditorScreen as default } from '@/features/refinance/ScenarioEditorScreen';

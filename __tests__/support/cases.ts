@@ -1,7 +1,3 @@
-import { parseNumber } from '../../src/shared/domain/money/parseNumber';
-import { previewPlan } from '../../src/shared/domain/plans/computePlan';
-import { trackLoan } from '../../src/shared/domain/progress/trackLoan';
-import { previewRefinance } from '../../src/shared/domain/refinance/preview';
 import {
   buildEntry,
   buildInputs,
@@ -11,6 +7,10 @@ import {
   buildRun,
   buildStoredLoan,
 } from './builders';
+import { parseNumber } from '../../src/shared/domain/money/parseNumber';
+import { previewPlan } from '../../src/shared/domain/plans/computePlan';
+import { trackLoan } from '../../src/shared/domain/progress/trackLoan';
+import { previewRefinance } from '../../src/shared/domain/refinance/preview';
 
 function listWarningCodes(warnings) {
   return [...new Set(warnings.map((warning) => warning.code))].sort();

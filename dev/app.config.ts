@@ -10,7 +10,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'light',
-  web: { output: 'single', favicon: '../assets/icon.png' },
+  web: { output: 'single', favicon: `${__dirname}/../assets/icon.png` },
   plugins: [['expo-router', { sitemap: false }]],
 };
 

@@ -35,7 +35,7 @@ export function useStorefront(): Storefront {
     else setIsUnreachable(!(error instanceof PurchaseCancelledError));
   }
 
-// The timeout changes only what is shown: `request` goes on, and a late purchase is credited.
+  // The timeout changes only what is shown: `request` goes on, and a late purchase is credited.
   const storeAction = useAsyncAction(async (request: (service: Billing) => Promise<void>) => {
     if (!billing) return;
     setIsUnreachable(false);
@@ -44,8 +44,6 @@ export function useStorefront(): Storefront {
       STORE_TIMEOUT_MS,
     ).catch(handleFailure);
   });
-
-  
 
   function announceCredits(count: number): void {
     showToast('success', t('credits.added', { count }));

@@ -14,8 +14,9 @@ interface Props {
 }
 
 const CHARACTER_WIDTH = 7.6;
+const LABEL_WIDTH = 92;
 
-/** Each label sits above its figures, which leaves a phone's whole width to the columns. */
+/** When the columns need the whole width, each label moves above its figures. */
 export function ComparisonTable({ previews }: Props): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -32,21 +33,19 @@ export function ComparisonTable({ previews }: Props): ReactNode {
   const wordLengths = rows
     .flatMap(({ cells }) => cells.join(' ').split(' '))
     .map((word) => word.length);
-  const cellStyle = [
-    styles.cell,
-    { flexBasis: Math.max(...wordLengths) * CHARACTER_WIDTH * fontScale },
-  ];
+  const cellWidth = Math.max(...wordLengths) * CHARACTER_WIDTH * fontScale;
+  const labelStyle = [styles.cell, { flexBasis: LABEL_WIDTH * fontScale }];
   const ownCashNote = describeOwnCash(firstPreview, formatter);
 
   const renderCells = (cells: readonly string[]): ReactNode => (
-    <View style={styles.cells}>
+    <View style={[styles.cells, { flexBasis: (cellWidth + spacing.xs) * cells.length }]}>
       {cells.map((cell, index) => (
         <AppText
           key={index}
           variant="label"
           align="right"
           color={index === 0 ? 'darkGrey' : 'navy'}
-          style={cellStyle}
+          style={[styles.cell, { flexBasis: cellWidth }]}
         >
           {cell}
         </AppText>
@@ -57,7 +56,10 @@ export function ComparisonTable({ previews }: Props): ReactNode {
   return (
     <>
       <View style={styles.table}>
-        <View style={[styles.row, styles.header]}>{renderCells(columnNames)}</View>
+        <View style={[styles.row, styles.header]}>
+          <View style={labelStyle} />
+          {renderCells(columnNames)}
+        </View>
         {rows.map(({ label, cells }) => (
           <View
             key={label}
@@ -66,7 +68,9 @@ export function ComparisonTable({ previews }: Props): ReactNode {
             aria-label={`${label}. ${cells.map((cell, index) => `${columnNames[index]}: ${cell}`).join('. ')}`}
             style={styles.row}
           >
-            <Caption variant="helper">{label}</Caption>
+            <Caption variant="helper" style={labelStyle}>
+              {label}
+            </Caption>
             {renderCells(cells)}
           </View>
         ))}
@@ -85,12 +89,21 @@ const styles = StyleSheet.create({
     backgroundColor: colors.white,
   },
   row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
     paddingHorizontal: spacing.md,
-    paddingVertical: 6,
+    paddingVertical: spacing.sm,
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
   header: { paddingVertical: spacing.md, borderTopWidth: 0, backgroundColor: colors.tintMid },
-  cells: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  cells: {
+    flexGrow: 2,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xs,
+  },
   cell: { flexGrow: 1 },
 });

@@ -62,13 +62,11 @@ export const OfferFields = memo(function OfferFields({ form, loans }: Props): Re
         control={control}
         name="loanIds"
         label={t('refinance.form.loans')}
-        options={loans
-          .filter(isOpenLoan)
-          .map((loan) => ({
-            value: loan.id,
-            label: loan.name,
-            hint: joinDetails([formatMoney(loan.balance), formatPercent(loan.aprPct)]),
-          }))}
+        options={loans.filter(isOpenLoan).map((loan) => ({
+          value: loan.id,
+          label: loan.name,
+          hint: joinDetails([formatMoney(loan.balance), formatPercent(loan.aprPct)]),
+        }))}
         onEdit={resetAmountToBalances}
       />
       <NumberField

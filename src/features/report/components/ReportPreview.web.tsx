@@ -15,7 +15,7 @@ export function ReportPreview({ name, html, paper }: ReportDocument): ReactNode 
       {scale > 0 && (
         <iframe
           name={name}
-          title={t('report.screen.title')}
+          title={t('report.screen.pages')}
           srcDoc={html}
           sandbox="allow-same-origin allow-modals"
           style={{

@@ -19,23 +19,18 @@ export const PARAGRAPH_MARGIN = 4;
 const ROW_SPACING = 2 * CELL_PADDING.y + 1;
 const MIN_LABEL_WIDTH = 50;
 const PREFERRED_FIGURE_WIDTH = 96;
-const PREFERRED_FIGURES_SHARE = 0.6;
+const PREFERRED_FIGURES_SHARE = 0.64;
 
 function measureCell(text: string, columnWidth: number): number {
   return estimateHeight(text, columnWidth - 2 * CELL_PADDING.x);
 }
 
-function measureFigureColumn(
-  heading: string,
-  figures: readonly string[],
-  minWidth: number,
-): number {
+function measureFigureColumn(figures: readonly string[], minWidth: number): number {
   const longestFigure = figures.reduce(
     (longest, figure) => (figure.length > longest.length ? figure : longest),
     '',
   );
-  const textWidths = [longestFigure, ...heading.split(' ')].map((text) => estimateWidth(text));
-  return Math.max(minWidth, Math.ceil(Math.max(...textWidths)) + 2 * CELL_PADDING.x);
+  return Math.max(minWidth, Math.ceil(estimateWidth(longestFigure)) + 2 * CELL_PADDING.x);
 }
 
 function createRow({ label, note, figures, isTotal }: TableRow, labelWidth: number): Block {
@@ -61,7 +56,6 @@ export function createTable(
   const columns = figureHeadings.map((heading, index) => ({
     heading,
     width: measureFigureColumn(
-      heading,
       rows.map((row) => row.figures[index] ?? ''),
       minFigureWidth,
     ),

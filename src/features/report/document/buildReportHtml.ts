@@ -19,7 +19,8 @@ import { createFirstPage } from './sections/firstPage';
 import { createLoansSection } from './sections/loans';
 import { createAssumptionsSection, createRulesSection } from './sections/notes';
 import { createRefinanceSections } from './sections/refinance';
-import { createAppendixSection, createStepsSection, createYearsSection } from './sections/schedule';
+import { createAppendixSection, createYearsSection } from './sections/schedule';
+import { createStepsSection } from './sections/steps';
 import { buildStyles, type EmbeddedFont } from './styles';
 
 export function getReportName(run: Run): string {
@@ -32,11 +33,11 @@ function createDetailSections(context: ReportContext): Section[] {
     buildPlanSchedules(run, getPlannedLoans(run), run.inputsSnapshot.today),
   );
   return [
-    createLoansSection(context),
-    createRulesSection(context),
     createChartSection(context),
-    createYearsSection(context, months),
+    createLoansSection(context),
     createStepsSection(context),
+    createYearsSection(context, months),
+    createRulesSection(context),
     ...createRefinanceSections(context),
     createAssumptionsSection(context),
     ...(options.hasFullSchedule ? [createAppendixSection(context, months)] : []),
@@ -45,9 +46,10 @@ function createDetailSections(context: ReportContext): Section[] {
 
 function renderPages(context: ReportContext): Html[] {
   const { sections, overflow } = createFirstPage(context);
-  const pages = [sections, [...overflow, ...createDetailSections(context)]].flatMap((group) =>
-    paginateSections(group, context),
-  );
+  const details = createDetailSections(context);
+  const sectionGroups =
+    overflow.length > 0 ? [sections, [...overflow, ...details]] : [[...sections, ...details]];
+  const pages = sectionGroups.flatMap((group) => paginateSections(group, context));
   const runDate = t('report.runDate', {
     date: context.formatter.formatDay(context.run.inputsSnapshot.today),
   });
@@ -83,6 +85,6 @@ export function buildReportHtml(
 <title>${getReportName(subject.run)}</title>
 <style>${{ markup: buildStyles(options.paper, fonts) }}</style>
 </head>
-<body>${renderPages(context)}</body>
+<body><main>${renderPages(context)}</main></body>
 </html>`.markup;
 }

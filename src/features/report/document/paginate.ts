@@ -23,7 +23,8 @@ export interface Section {
 }
 
 export const TITLE = { fontSize: 11, lineHeight: 15, marginTop: 13, marginBottom: 4 };
-const MIN_START_BLOCK_COUNT = 3;
+// A short table moves to the next page whole.
+const MIN_START_BLOCK_COUNT = 6;
 
 export function measureBlocks(blocks: readonly Block[]): number {
   const groupHeaders = new Set(blocks.map((block) => block.groupHeader));

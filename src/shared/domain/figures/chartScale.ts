@@ -13,7 +13,7 @@ interface ChartScale {
 }
 
 const AMOUNT_INTERVAL_COUNT = 4;
-const MONTH_TICK_STEPS = [1, 2, 3, 6, 12, 24, 36, 60, 120];
+const MONTH_TICK_STEPS = [1, 2, 3, 4, 6, 12, 24, 36, 48, 60, 120, 180];
 
 /** Returns about `maxCount` evenly spaced items, the first and the last among them. */
 export function sampleEvenly<Item>(items: readonly Item[], maxCount: number): Item[] {

@@ -36,8 +36,8 @@ export interface Step {
   promoEndings: { loan: LoanSnapshot; date: Day }[];
 }
 
-// With more loans than this, a step after month 1 lists only the payments that change.
-const MAX_REPEATED_PAYMENTS = 6;
+/** With more loans than this, a step after month 1 lists only the payments that change or end. */
+export const MAX_REPEATED_PAYMENTS = 6;
 
 function listStepPayments(loan: LoanSnapshot, allocation: Allocation, today: Day): StepPayment[] {
   let nextMonthIndex = getNextDueMonth(today, loan.dueDay);
@@ -104,11 +104,16 @@ export function buildSteps(run: RunResult): Step[] {
     );
     if (duePayments.length === 0) return [];
 
+    const payoffs = timelines
+      .filter(({ payoffMonth }) => payoffMonth === lastMonthIndex)
+      .map(({ loan, allocation }) => ({ loan, date: allocation.payoffDate }));
+    const isNotable = (payment: StepPayment): boolean =>
+      payment.firstMonthIndex === firstMonthIndex ||
+      (payment.lastMonthIndex === lastMonthIndex &&
+        payoffs.some(({ loan }) => loan === payment.loan));
     const isAbridged =
       firstMonthIndex > firstPlanMonth && duePayments.length > MAX_REPEATED_PAYMENTS;
-    const payments = isAbridged
-      ? duePayments.filter((payment) => payment.firstMonthIndex === firstMonthIndex)
-      : duePayments;
+    const payments = isAbridged ? duePayments.filter(isNotable) : duePayments;
     return [
       {
         kind: specialMonths.get(firstMonthIndex) ?? 'regular',
@@ -117,9 +122,7 @@ export function buildSteps(run: RunResult): Step[] {
         total: sumMoney(duePayments, ({ payment }) => payment),
         payments,
         unchangedCount: duePayments.length - payments.length,
-        payoffs: timelines
-          .filter(({ payoffMonth }) => payoffMonth === lastMonthIndex)
-          .map(({ loan, allocation }) => ({ loan, date: allocation.payoffDate })),
+        payoffs,
         promoEndings: timelines
           .filter(
             ({ promoMonth, payoffMonth }) =>

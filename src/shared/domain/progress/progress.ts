@@ -98,6 +98,7 @@ export function buildProgress(
   const startBalance = sumMoney(followedLoans, (loan) => loan.schedule.loan.balance);
   const balance = sumMoney(followedLoans, (loan) => loan.current.balance);
   const thisMonthStart = getDueDate(toMonthIndex(today), 1);
+  const isMissed = (due: DuePayment): boolean => due.dueDate < today && due.logged === 0;
   const nextMonthStart = getDueDate(toMonthIndex(today) + 1, 1);
 
   return {
@@ -113,10 +114,10 @@ export function buildProgress(
     paidShare: calculatePaidShare(startBalance, balance),
     loans: followedLoans.map(buildLoanProgress),
     thisMonth: duePayments.filter(
-      (due) => due.dueDate >= thisMonthStart && due.dueDate < nextMonthStart,
+      (due) => due.dueDate >= thisMonthStart && due.dueDate < nextMonthStart && !isMissed(due),
     ),
     nextMonth: duePayments.filter((due) => due.dueDate >= nextMonthStart),
-    missed: duePayments.filter((due) => due.dueDate < today && due.logged === 0),
+    missed: duePayments.filter(isMissed),
     nextPayment: duePayments.find((due) => due.dueDate >= today && due.outstanding > 0) ?? null,
   };
 }

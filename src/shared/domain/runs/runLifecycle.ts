@@ -1,6 +1,6 @@
 import type { Run } from './run';
-import {  getNextDueDate, toMonthIndex } from '../calendar/calendar';
-import { hasSameDetails,  type LoanSnapshot } from '../loans/loan';
+import { getNextDueDate, toMonthIndex } from '../calendar/calendar';
+import { hasSameDetails, type LoanSnapshot } from '../loans/loan';
 import { getStrategy, type PlanInputs, planInputsSchema, type Strategy } from '../plans/plan';
 
 /** Returns the plan being followed. A stale plan can still be tracked. */

@@ -23,7 +23,7 @@ interface Props {
 }
 
 const PADDING = { top: 10, right: 22, bottom: 26, left: 46 };
-const MIN_LABEL_SPACING = 60;
+const MIN_LABEL_SPACING = 56;
 const TICK_LABEL_STYLE = { fontFamily: fonts.medium, fontSize: 10, fill: colors.grey, padding: 6 };
 const MONTH_AXIS_STYLE = { axis: { stroke: 'none' }, tickLabels: TICK_LABEL_STYLE };
 const AMOUNT_AXIS_STYLE = {
@@ -34,7 +34,7 @@ const AMOUNT_AXIS_STYLE = {
 // The parts share one Svg and a given domain; VictoryChart would derive that again for each child.
 export const BalancePlot = memo(function BalancePlot({ series, width, height }: Props): ReactNode {
   const { formatCompact, formatMonth } = useFormatter();
-  const labelCount = Math.floor((width - PADDING.left - PADDING.right) / MIN_LABEL_SPACING);
+  const labelCount = (width - PADDING.left - PADDING.right) / MIN_LABEL_SPACING;
   const { domain, monthTicks, amountTicks } = createChartScale(
     series.flatMap(({ points }) => points),
     labelCount,
@@ -65,7 +65,7 @@ export const BalancePlot = memo(function BalancePlot({ series, width, height }: 
             key={label}
             {...frame}
             data={points}
-            style={{ data: { fill: color, fillOpacity: 0.07 } }}
+            style={{ data: { fill: color, fillOpacity: 0.07, stroke: 'none' } }}
           />
         ))}
       {lines.map(({ label, points, color, dashPattern }) => (

@@ -11,6 +11,7 @@ interface Props extends TextProps {
 
 // Large styles follow the system's text size only up to this, as the platforms' own titles do.
 const MAX_FONT_SIZE = 38;
+const FIGURE_VARIANTS: TextVariant[] = ['figure', 'cardTitle', 'strong', 'label'];
 
 export function AppText({
   variant = 'body',
@@ -22,7 +23,13 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SIZE / typography[variant].fontSize}
-      style={[styles.base, styles[variant], { color: colors[color], textAlign: align }, style]}
+      style={[
+        styles.base,
+        styles[variant],
+        FIGURE_VARIANTS.includes(variant) && styles.tabular,
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
       {...textProps}
     />
   );
@@ -39,5 +46,6 @@ export function Heading(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   ...typography,
-  base: { flexShrink: 1, maxWidth: '100%', fontVariant: ['tabular-nums'] },
+  base: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  tabular: { fontVariant: ['tabular-nums'] },
 });

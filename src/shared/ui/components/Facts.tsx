@@ -18,7 +18,7 @@ interface FactGridProps {
 
 /** Label-over-value columns. One that does not fit moves to the next line whole. */
 export function FactGrid({ facts, size = 'strong' }: FactGridProps): ReactNode {
-  const minWidth = facts.length === 3 ? '26%' : '45%';
+  const minWidth = facts.length === 3 ? '20%' : '45%';
   return (
     <View style={styles.grid}>
       {facts.map(({ label, value, note }) => (

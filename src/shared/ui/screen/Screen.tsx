@@ -35,7 +35,7 @@ export function useContentPadding(): ViewStyle {
 
 export function ScreenScroll({ children }: Props): ReactNode {
   return (
-    <ScrollView contentContainerStyle={useContentPadding()}>
+    <ScrollView tabIndex={0} contentContainerStyle={useContentPadding()}>
       <Column gap="lg">{children}</Column>
     </ScrollView>
   );
@@ -44,6 +44,7 @@ export function ScreenScroll({ children }: Props): ReactNode {
 export function ScreenList<Item>({ header, ...listProps }: ScreenListProps<Item>): ReactNode {
   return (
     <FlashList
+      tabIndex={0}
       contentContainerStyle={useContentPadding()}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={

@@ -5,38 +5,37 @@ import {
   buildPlanSchedules,
   buildScheduleRows,
   groupRowsByYear,
-  type ScheduleRow,
   type ScheduleYear,
 } from '@/shared/domain/plans/schedule';
 import { getPlannedLoans } from '@/shared/domain/runs/run';
+import { t } from '@/shared/lib/i18n';
+import type { Formatter } from '@/shared/lib/i18n/formatter';
 import { useFormatter } from '@/shared/lib/i18n/FormatterContext';
+import { Heading } from '@/shared/ui/components/AppText';
 import { ScreenList } from '@/shared/ui/screen/Screen';
 
 import { ALL_LOANS, ScheduleControls } from './ScheduleControls';
-import { MonthRow, YearHeader, YearTotalRow } from './ScheduleRows';
+import { ScheduleLine, type ScheduleLineData } from './ScheduleLine';
 import { StepCard } from './StepCard';
+import { useCellWidths } from './useCellWidths';
 import type { ResultProps } from '../../resultProps';
 
-type ListItem =
-  | { type: 'step'; step: Step }
-  | { type: 'controls' }
-  | { type: 'yearHeader' | 'yearTotal'; year: ScheduleYear }
-  | { type: 'month'; row: ScheduleRow };
+type ListItem = { type: 'step'; step: Step } | { type: 'controls' } | ScheduleLineData;
 
-function buildListItems(steps: readonly Step[], years: readonly ScheduleYear[]): ListItem[] {
+function buildYearLines(year: ScheduleYear, { formatMonthName }: Formatter): ScheduleLineData[] {
   return [
-    ...steps.map((step): ListItem => ({ type: 'step', step })),
-    { type: 'controls' },
-    ...years.flatMap((year): ListItem[] => [
-      { type: 'yearHeader', year },
-      ...year.rows.map((row): ListItem => ({ type: 'month', row })),
-      { type: 'yearTotal', year },
-    ]),
+    { type: 'header', label: String(year.year), amounts: null },
+    ...year.rows.map((row, index): ScheduleLineData => ({
+      type: index % 2 === 0 ? 'plain' : 'stripe',
+      label: formatMonthName(row.monthIndex, 'short'),
+      amounts: row,
+    })),
+    { type: 'total', label: t('plan.schedule.total'), amounts: year },
   ];
 }
 
 export function StepsView({ run, figures: { steps } }: ResultProps): ReactNode {
-  const { formatAmount } = useFormatter();
+  const formatter = useFormatter();
   const [loanId, setLoanId] = useState(ALL_LOANS);
   const schedules = useMemo(
     () =>
@@ -46,34 +45,39 @@ export function StepsView({ run, figures: { steps } }: ResultProps): ReactNode {
     [run, loanId],
   );
   const years = useMemo(() => groupRowsByYear(buildScheduleRows(schedules)), [schedules]);
-  const items = useMemo(() => buildListItems(steps, years), [steps, years]);
-  const figureLength = formatAmount(
-    Math.max(...years.map((year) => year.balance + year.payment)),
-  ).length;
+  const widths = useCellWidths(years);
+  const items = useMemo(
+    (): ListItem[] => [
+      ...steps.map((step): ListItem => ({ type: 'step', step })),
+      { type: 'controls' },
+      ...years.flatMap((year) => buildYearLines(year, formatter)),
+    ],
+    [steps, years, formatter],
+  );
 
   function renderItem({ item, index }: { item: ListItem; index: number }): ReactElement {
-    switch (item.type) {
-      case 'step':
-        return (
-          <StepCard step={item.step} isFirst={index === 0} isLast={index === steps.length - 1} />
-        );
-      case 'controls':
-        return (
-          <ScheduleControls
-            run={run}
-            schedules={schedules}
-            loanId={loanId}
-            onLoanChange={setLoanId}
-          />
-        );
-      case 'yearHeader':
-        return <YearHeader year={item.year} figureLength={figureLength} />;
-      case 'month':
-        return <MonthRow row={item.row} figureLength={figureLength} />;
-      case 'yearTotal':
-        return <YearTotalRow year={item.year} figureLength={figureLength} />;
-    }
+    if (item.type === 'step')
+      return (
+        <StepCard step={item.step} isFirst={index === 0} isLast={index === steps.length - 1} />
+      );
+    if (item.type === 'controls')
+      return (
+        <ScheduleControls
+          run={run}
+          schedules={schedules}
+          loanId={loanId}
+          onLoanChange={setLoanId}
+        />
+      );
+    return <ScheduleLine {...item} widths={widths} />;
   }
 
-  return <ScreenList data={items} getItemType={(item) => item.type} renderItem={renderItem} />;
+  return (
+    <ScreenList
+      header={<Heading>{t('optimize.steps.title')}</Heading>}
+      data={items}
+      getItemType={(item) => item.type}
+      renderItem={renderItem}
+    />
+  );
 }

@@ -43,6 +43,7 @@ export function SplitRow({ line, color }: Props): ReactNode {
           role="group"
           aria-label={t('optimize.result.paymentChange', { previous, payment })}
           gap="xs"
+          style={styles.payment}
         >
           <Caption>{previous}</Caption>
           <ArrowRight size={14} color={colors.grey} />
@@ -82,4 +83,5 @@ const styles = StyleSheet.create({
   },
   rowWithExtra: { borderColor: colors.navyMuted, backgroundColor: colors.tintPale },
   name: { maxWidth: '100%' },
+  payment: { marginLeft: 'auto', justifyContent: 'flex-end' },
 });

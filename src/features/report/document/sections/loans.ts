@@ -28,7 +28,7 @@ export function createLoansSection({ run, figures, formatter, width }: ReportCon
         String(loan.termMonths),
         String(loan.dueDay),
         ...[line?.minimum, line?.extra].map((amount) =>
-          amount === undefined ? t('refinance.notApplicable') : formatMoney(amount),
+          amount === undefined ? t('common.notApplicable') : formatMoney(amount),
         ),
       ],
     };

@@ -6,49 +6,11 @@ import {
   sumScheduleRows,
 } from '@/shared/domain/plans/schedule';
 import { t } from '@/shared/lib/i18n';
-import { describeStepNotes, describeStepPeriod } from '@/shared/lib/i18n/describe/plan';
-import { type Formatter, joinDetails } from '@/shared/lib/i18n/formatter';
+import type { Formatter } from '@/shared/lib/i18n/formatter';
 
 import { createTable, type TableRow } from '../blocks';
-import type { Block, Section } from '../paginate';
+import type { Section } from '../paginate';
 import type { ReportContext } from '../reportData';
-
-export function createStepsSection({ figures, formatter, width }: ReportContext): Section {
-  const { formatMoney, formatDay } = formatter;
-  const rows = figures.steps.flatMap((step): TableRow[] => [
-    {
-      label: describeStepPeriod(step, formatter),
-      figures: ['', formatMoney(step.total)],
-      isTotal: true,
-    },
-    ...step.payments.map(({ loan, payment }) => {
-      const payoff = step.payoffs.find((candidate) => candidate.loan === loan);
-      return {
-        label: loan.name,
-        figures: [payoff ? formatDay(payoff.date) : '', formatMoney(payment)],
-      };
-    }),
-    ...describeStepNotes(step, formatter).map((label) => ({ label, figures: ['', ''] })),
-  ]);
-  const table = createTable(
-    t('report.highlights.steps'),
-    [
-      joinDetails([t('report.highlights.period'), t('plan.schedule.loan')]),
-      t('loan.paidOff'),
-      t('plan.monthlyPayment'),
-    ],
-    rows,
-    width,
-  );
-
-  const blocks: Block[] = [];
-  let groupHeader: Block | undefined;
-  table.blocks.forEach((block, index) => {
-    if (rows[index]?.isTotal) groupHeader = block;
-    else blocks.push({ ...block, groupHeader });
-  });
-  return { ...table, blocks };
-}
 
 function toTableRow(label: string, amounts: ScheduleAmounts, { formatMoney }: Formatter): TableRow {
   return { label, figures: SCHEDULE_COLUMNS.map((column) => formatMoney(amounts[column])) };

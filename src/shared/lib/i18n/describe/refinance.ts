@@ -97,7 +97,7 @@ export function describeRefinanceFacts(
 ): RefinanceFact[] {
   const { formatMoney, formatMonth, formatPercent } = formatter;
   const { interestBefore, interestAfter, aprWithFeesPct, quotedBreakEvenMonth, offer } = preview;
-  const notApplicable = t('refinance.notApplicable');
+  const notApplicable = t('common.notApplicable');
   const keepCost = interestBefore === null ? t('common.noEnd') : formatMoney(interestBefore);
   const formatPayoff = (date: Day | null): string =>
     date === null ? t('common.never') : formatMonth(date);

@@ -23,6 +23,7 @@ export const common = {
   showMore: 'Show more ({{count}} left)',
   none: 'None',
   never: 'Never',
+  notApplicable: '–',
   noEnd: 'No end',
   optional: 'Optional',
   month: 'Month',

@@ -46,7 +46,6 @@ export const refinance = {
     quotedBreakEven: 'Fees ÷ monthly saving',
   },
   thisOffer: 'This offer',
-  notApplicable: '–',
   monthNumber: 'Month {{month}}',
   breakEvenLost: 'Month {{month}}, lost in month {{lostMonth}}',
   cashToYou: '{{amount}} to you',

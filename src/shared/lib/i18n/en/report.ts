@@ -1,6 +1,7 @@
 export const report = {
   screen: {
     title: 'Report preview',
+    pages: 'Report pages',
     share: 'Share PDF',
     options: 'Options',
     paper: 'Paper size',
@@ -37,7 +38,8 @@ export const report = {
     extra: 'Voluntary extra',
     termMonths: 'Months left',
     replaced: 'Replaced by the refinance',
-    added: 'New loan', totalAfterRefinance: 'Total after the refinance',
+    added: 'New loan',
+    totalAfterRefinance: 'Total after the refinance',
   },
   highlights: {
     steps: 'Payment steps and payoffs',

@@ -1,1 +1,5 @@
-export { DashboardScreen as default } from '@/features/loans/DashboardScreen';
+import { memo } from 'react';
+
+import { DashboardScreen } from '@/features/loans/DashboardScreen';
+
+export default memo(DashboardScreen);

@@ -1,1 +1,5 @@
-export { RefinanceScreen as default } from '@/features/refinance/RefinanceScreen';
+import { memo } from 'react';
+
+import { RefinanceScreen } from '@/features/refinance/RefinanceScreen';
+
+export default memo(RefinanceScreen);

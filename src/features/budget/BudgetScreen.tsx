@@ -6,6 +6,7 @@ import { saveSettings } from '@/shared/lib/state/settingsActions';
 import { useAppStore } from '@/shared/lib/state/StoreContext';
 import { Caption } from '@/shared/ui/components/AppText';
 import { FormScreen } from '@/shared/ui/forms/FormScreen';
+import { Deferred } from '@/shared/ui/screen/Deferred';
 
 import { BudgetAlerts } from './components/BudgetAlerts';
 import { BudgetBar } from './components/BudgetBar';
@@ -40,18 +41,20 @@ export function BudgetScreen(): ReactNode {
       <CapField {...sectionProps} />
       {whatIf && <BudgetBar whatIf={whatIf} settings={inputs.settings} />}
       <GoalFields {...sectionProps} />
-      {whatIf && <WhatIfCard whatIf={whatIf} savedWhatIf={savedWhatIf} inputs={inputs} />}
-      {whatIf && <BudgetAlerts alerts={whatIf.alerts} inputs={inputs} onApply={applySettings} />}
-      <GuardsSection {...sectionProps} />
-      {hasOpenLoan && <LoanRulesSection {...sectionProps} />}
-      {inputs.settings.goal === 'faster_payoff' && <MonthsSection {...sectionProps} />}
-      {hasOpenLoan && (
-        <DebtFreeBySection
-          inputs={inputs}
-          debtFreeDate={whatIf?.outcome?.debtFreeDate}
-          onApply={applySettings}
-        />
-      )}
+      <Deferred>
+        {whatIf && <WhatIfCard whatIf={whatIf} savedWhatIf={savedWhatIf} inputs={inputs} />}
+        {whatIf && <BudgetAlerts alerts={whatIf.alerts} inputs={inputs} onApply={applySettings} />}
+        <GuardsSection {...sectionProps} />
+        {hasOpenLoan && <LoanRulesSection {...sectionProps} />}
+        {inputs.settings.goal === 'faster_payoff' && <MonthsSection {...sectionProps} />}
+        {hasOpenLoan && (
+          <DebtFreeBySection
+            inputs={inputs}
+            debtFreeDate={whatIf?.outcome?.debtFreeDate}
+            onApply={applySettings}
+          />
+        )}
+      </Deferred>
     </FormScreen>
   );
 }

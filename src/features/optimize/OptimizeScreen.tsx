@@ -6,12 +6,14 @@ import { StyleSheet } from 'react-native';
 import { previewPlan } from '@/shared/domain/plans/computePlan';
 import { selectCreditBalance, selectPlanInputs } from '@/shared/lib/state/selectors';
 import { useAppState } from '@/shared/lib/state/StoreContext';
-import { AppText, Heading } from '@/shared/ui/components/AppText';
+import { AppText } from '@/shared/ui/components/AppText';
 import { Button } from '@/shared/ui/components/Button';
+import { Card } from '@/shared/ui/components/Card';
 import { SpreadRow } from '@/shared/ui/components/Layout';
+import { PagedItems } from '@/shared/ui/components/PagedItems';
 import { Footer } from '@/shared/ui/screen/Footer';
 import { TabHeader } from '@/shared/ui/screen/Header';
-import { Screen, ScreenList } from '@/shared/ui/screen/Screen';
+import { Screen, ScreenScroll } from '@/shared/ui/screen/Screen';
 import { spacing } from '@/shared/ui/theme';
 
 import { InputsCard } from './components/InputsCard';
@@ -26,29 +28,29 @@ export function OptimizeScreen(): ReactNode {
   const runs = useAppState((state) => state.runs);
   const creditBalance = useAppState(selectCreditBalance);
   const preview = useMemo(() => previewPlan(inputs), [inputs]);
-  const newestRunsFirst = useMemo(() => [...runs].reverse(), [runs]);
   const runAction = useRunAction(preview.blocks);
 
   return (
     <Screen>
       <TabHeader title={t('common.tabs.optimize')} />
-      <ScreenList
-        data={newestRunsFirst}
-        keyExtractor={(run) => run.id}
-        renderItem={({ item }) => <PastRunRow run={item} />}
-        header={
-          <>
-            {preview.plan ? (
-              <SameInputsNotice inputs={inputs} runs={runs} />
-            ) : (
-              <PreChecks alerts={preview.blocks} inputs={inputs} />
-            )}
-            <InputsCard inputs={inputs} />
-            {preview.plan && <PreChecks alerts={preview.plan.warnings} inputs={inputs} />}
-            {runs.length > 0 && <Heading>{t('optimize.pastRuns')}</Heading>}
-          </>
-        }
-      />
+      <ScreenScroll>
+        {preview.plan ? (
+          <SameInputsNotice inputs={inputs} runs={runs} />
+        ) : (
+          <PreChecks alerts={preview.blocks} inputs={inputs} />
+        )}
+        <InputsCard inputs={inputs} />
+        {preview.plan && <PreChecks alerts={preview.plan.warnings} inputs={inputs} />}
+        {runs.length > 0 && (
+          <Card title={t('optimize.pastRuns')}>
+            <PagedItems
+              items={[...runs].reverse()}
+              initialCount={5}
+              renderItem={(run) => <PastRunRow run={run} />}
+            />
+          </Card>
+        )}
+      </ScreenScroll>
       <Footer style={styles.footer}>
         <SpreadRow>
           <AppText variant="label" color="darkGrey">

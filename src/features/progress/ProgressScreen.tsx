@@ -6,6 +6,7 @@ import { openOptimize } from '@/shared/lib/navigation';
 import { selectProgress } from '@/shared/lib/state/selectors';
 import { useAppState } from '@/shared/lib/state/StoreContext';
 import { EmptyState } from '@/shared/ui/components/EmptyState';
+import { Deferred } from '@/shared/ui/screen/Deferred';
 import { TabHeader } from '@/shared/ui/screen/Header';
 import { Screen, ScreenScroll } from '@/shared/ui/screen/Screen';
 
@@ -29,8 +30,10 @@ export function ProgressScreen(): ReactNode {
             <ProgressSummary progress={progress} />
             <PendingRefinanceNotice run={progress.run} />
             {progress.balance > 0 && <DuePayments progress={progress} />}
-            <ProgressChart progress={progress} />
-            <LoanProgressCard loans={progress.loans} />
+            <Deferred>
+              <ProgressChart progress={progress} />
+              <LoanProgressCard loans={progress.loans} />
+            </Deferred>
           </>
         ) : (
           <EmptyState
@@ -41,7 +44,7 @@ export function ProgressScreen(): ReactNode {
             onAction={openOptimize}
           />
         )}
-        {isTracking && <ProgressLinks runId={progress?.run.id} />}
+        <Deferred>{isTracking && <ProgressLinks runId={progress?.run.id} />}</Deferred>
       </ScreenScroll>
     </Screen>
   );

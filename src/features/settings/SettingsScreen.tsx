@@ -15,6 +15,7 @@ import { Divider } from '@/shared/ui/components/Layout';
 import { LinkRow } from '@/shared/ui/components/ListRow';
 import { FieldFrame } from '@/shared/ui/forms/FieldFrame';
 import { SelectInput } from '@/shared/ui/forms/SelectInput';
+import { Deferred } from '@/shared/ui/screen/Deferred';
 import { DetailHeader } from '@/shared/ui/screen/Header';
 import { Screen, ScreenScroll } from '@/shared/ui/screen/Screen';
 
@@ -55,7 +56,7 @@ export function SettingsScreen(): ReactNode {
         <Card title={t('disclaimer.title')}>
           <Caption>{t('disclaimer.full')}</Caption>
         </Card>
-        {SettingsFooter && <SettingsFooter />}
+        <Deferred>{SettingsFooter && <SettingsFooter />}</Deferred>
         <Caption align="center">
           {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
         </Caption>

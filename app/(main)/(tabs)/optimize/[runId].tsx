@@ -1,1 +1,5 @@
-export { ResultScreen as default } from '@/features/optimize/ResultScreen';
+import { memo } from 'react';
+
+import { ResultScreen } from '@/features/optimize/ResultScreen';
+
+export default memo(ResultScreen);

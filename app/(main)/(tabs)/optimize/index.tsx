@@ -1,1 +1,5 @@
-export { OptimizeScreen as default } from '@/features/optimize/OptimizeScreen';
+import { memo } from 'react';
+
+import { OptimizeScreen } from '@/features/optimize/OptimizeScreen';
+
+export default memo(OptimizeScreen);

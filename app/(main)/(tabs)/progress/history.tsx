@@ -1,1 +1,5 @@
-export { HistoryScreen as default } from '@/features/progress/HistoryScreen';
+import { memo } from 'react';
+
+import { HistoryScreen } from '@/features/progress/HistoryScreen';
+
+export default memo(HistoryScreen);

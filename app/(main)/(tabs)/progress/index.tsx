@@ -1,1 +1,5 @@
-export { ProgressScreen as default } from '@/features/progress/ProgressScreen';
+import { memo } from 'react';
+
+import { ProgressScreen } from '@/features/progress/ProgressScreen';
+
+export default memo(ProgressScreen);

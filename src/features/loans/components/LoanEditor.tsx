@@ -16,6 +16,7 @@ import { DateField } from '@/shared/ui/forms/DateField';
 import { FormScreen } from '@/shared/ui/forms/FormScreen';
 import { NumberField } from '@/shared/ui/forms/NumberField';
 import { TextField } from '@/shared/ui/forms/TextField';
+import { Deferred } from '@/shared/ui/screen/Deferred';
 
 import { createLoanFormSchema, toLoanFormValues } from '../loanForm';
 import { PaymentField } from './PaymentField';
@@ -87,12 +88,14 @@ export function LoanEditor({ loan, isRefinanced }: Props): ReactNode {
         hint={t('loanEditor.minimumHint')}
       />
       <PaymentField form={form} />
-      <PaymentOutlook form={form} schema={schema} />
-      <EqualColumns minColumnWidth={150}>
-        <NumberField control={control} name="dueDay" kind="integer" label={t('loan.dueDay')} />
-        <DateField control={control} name="startDate" label={t('loanEditor.startDate')} />
-      </EqualColumns>
-      <PromoFields form={form} />
+      <Deferred>
+        <PaymentOutlook form={form} schema={schema} />
+        <EqualColumns minColumnWidth={150}>
+          <NumberField control={control} name="dueDay" kind="integer" label={t('loan.dueDay')} />
+          <DateField control={control} name="startDate" label={t('loanEditor.startDate')} />
+        </EqualColumns>
+        <PromoFields form={form} />
+      </Deferred>
     </FormScreen>
   );
 }

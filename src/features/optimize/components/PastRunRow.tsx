@@ -1,14 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Run } from '@/shared/domain/runs/run';
 import { joinDetails } from '@/shared/lib/i18n/formatter';
 import { useFormatter } from '@/shared/lib/i18n/FormatterContext';
 import { openRun } from '@/shared/lib/navigation';
-import { Card } from '@/shared/ui/components/Card';
 import { LinkRow } from '@/shared/ui/components/ListRow';
-import { spacing } from '@/shared/ui/theme';
 
 import { RunStatusBadge } from './RunStatusBadge';
 
@@ -20,21 +17,15 @@ export function PastRunRow({ run }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatDay } = useFormatter();
   return (
-    <Card style={styles.card}>
-      <LinkRow
-        title={t('common.perMonth', { amount: formatMoney(run.totalPayment) })}
-        detail={joinDetails([
-          formatDay(run.inputsSnapshot.today),
-          t(`plan.strategies.${run.strategy}`),
-          run.refinance?.offer.name,
-        ])}
-        trailing={<RunStatusBadge status={run.status} />}
-        onPress={() => openRun(run.id)}
-      />
-    </Card>
+    <LinkRow
+      title={t('common.perMonth', { amount: formatMoney(run.totalPayment) })}
+      detail={joinDetails([
+        formatDay(run.inputsSnapshot.today),
+        t(`plan.strategies.${run.strategy}`),
+        run.refinance?.offer.name,
+      ])}
+      trailing={<RunStatusBadge status={run.status} />}
+      onPress={() => openRun(run.id)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { marginBottom: spacing.sm, padding: spacing.md },
-});

@@ -13,6 +13,14 @@ import { isOpenLoan, type LoanSnapshot, loanSnapshotSchema } from '../loans/loan
 import { toCents } from '../money/money';
 import { hasMissingLoan, refinanceOfferSchema } from '../refinance/scenario';
 
+const loanFiguresSchema = loanSnapshotSchema.omit({
+  id: true,
+  revision: true,
+  name: true,
+  type: true,
+  startDate: true,
+});
+
 function hasFloorAboveCap(loan: LoanSnapshot, settings: BudgetSettings): boolean {
   const { atLeast, atMost, isMinimumOnly } = getLoanRule(settings.loanRules, loan.id);
   return (atLeast ?? 0) > (isMinimumOnly ? loan.minPayment : (atMost ?? Infinity));
@@ -21,7 +29,7 @@ function hasFloorAboveCap(loan: LoanSnapshot, settings: BudgetSettings): boolean
 function findInvalidFields({ loans, settings, scenario }: PlanInputs): Block[] {
   const openLoans = loans.filter(isOpenLoan);
   const blocks = openLoans
-    .filter((loan) => !loanSnapshotSchema.safeParse(loan).success)
+    .filter((loan) => !loanFiguresSchema.safeParse(loan).success)
     .map((loan): Block => ({ code: 'field_invalid', loanId: loan.id, source: 'loan' }));
   if (
     !budgetSettingsSchema.safeParse(settings).success ||

@@ -24,6 +24,7 @@ export interface LoanOutcome {
 
 /** A loan's mutable state during one simulation. */
 export interface Account extends LoanOutcome {
+  isOpen: boolean;
   monthlyRate: number;
   /** What the loan gets in step 2, unless it owes less. */
   scheduledCents: number;
@@ -42,6 +43,7 @@ export function openAccount(loan: PlanLoan): Account {
     stretches: [],
     payoffMonth: Infinity,
     firstShortfall: null,
+    isOpen: true,
     monthlyRate: 0,
     scheduledCents: 0,
     balanceCents: loan.balanceCents,
@@ -92,9 +94,10 @@ export function assignExtraPayments(
   availableCents: number,
 ): void {
   let unspentCents = availableCents;
-  for (const { loanIndex, share } of targets) {
+  const firstOpenIndex = targets.findIndex((target) => accounts[target.loanIndex]?.isOpen);
+  for (const { loanIndex, share } of targets.slice(firstOpenIndex)) {
     const account = accounts[loanIndex];
-    if (account?.payoffMonth !== Infinity) continue;
+    if (!account?.isOpen) continue;
     if (unspentCents <= 0) return;
     const limitCents = Math.min(Math.round(account.balanceCents), account.loan.maximumCents);
     const roomCents = Math.max(0, limitCents - account.paymentCents);
@@ -119,6 +122,7 @@ export function applyPayments(accounts: Account[], month: number): boolean {
     }
     if (balanceCents < HALF_CENT) {
       account.payoffMonth = month;
+      account.isOpen = false;
       hasPayoff = true;
     } else if (
       paymentCents < interestCents &&

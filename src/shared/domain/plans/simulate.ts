@@ -93,7 +93,7 @@ export function simulatePayments(
     const hasPayoff = applyPayments(dueAccounts, month);
 
     if (hasPayoff || month === LEAD_IN_MONTH) {
-      dueAccounts = accounts.filter((account) => account.payoffMonth === Infinity);
+      dueAccounts = accounts.filter((account) => account.isOpen);
       if (dueAccounts.length === 0) break;
     }
 

@@ -9,6 +9,7 @@ import { AlertList } from '@/shared/ui/components/AlertList';
 import { Heading } from '@/shared/ui/components/AppText';
 import { DisclaimerStrip } from '@/shared/ui/components/DisclaimerStrip';
 import { Notice } from '@/shared/ui/components/Notice';
+import { Deferred } from '@/shared/ui/screen/Deferred';
 import { ScreenScroll } from '@/shared/ui/screen/Screen';
 import { getSavingTone } from '@/shared/ui/theme';
 
@@ -44,11 +45,13 @@ export function SummaryView({ run, figures }: ResultProps): ReactNode {
       {leadInText !== null && (
         <Notice tone={figures.leadIn?.overBudgetBy ? 'warning' : 'info'} message={leadInText} />
       )}
-      <SplitCard figures={figures} />
-      {run.warnings.length > 0 && <Heading>{t('plan.warnings')}</Heading>}
-      <AlertList alerts={run.warnings} loans={getPlannedLoans(run)} />
-      <ResultActions run={run} />
-      <RulesCard figures={figures} />
+      <Deferred>
+        <SplitCard figures={figures} />
+        {run.warnings.length > 0 && <Heading>{t('plan.warnings')}</Heading>}
+        <AlertList alerts={run.warnings} loans={getPlannedLoans(run)} />
+        <ResultActions run={run} />
+        <RulesCard figures={figures} />
+      </Deferred>
     </ScreenScroll>
   );
 }

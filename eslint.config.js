@@ -44,6 +44,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       'import/no-restricted-paths': ['error', { zones: layerZones }],
       'import/order': [
         'error',

@@ -31,8 +31,9 @@ export function createLocalBilling(storage: KeyValueStorage): LocalBilling {
 
   async function connectToStore(): Promise<void> {
     // A real store is unreachable in airplane mode, so this one follows the browser's offline state.
-    if (mode === 'unreachable' || globalThis.navigator?.onLine === false)
+    if (mode === 'unreachable' || globalThis.navigator?.onLine === false) {
       throw new Error('Local store is unreachable');
+    }
     if (mode === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_DELAY_MS));
   }
 
@@ -49,8 +50,9 @@ export function createLocalBilling(storage: KeyValueStorage): LocalBilling {
     restore: () => connectToStore().then(readPurchases),
     async purchase(productId) {
       await connectToStore();
-      if (mode === 'cancel')
+      if (mode === 'cancel') {
         throw new PurchaseCancelledError(`Purchase of ${productId} was cancelled`);
+      }
       if (mode === 'fail') throw new Error(`Purchase of ${productId} was declined`);
       const purchases = await readPurchases();
       const purchase = { transactionId: `local-${purchases.length + 1}`, productId };

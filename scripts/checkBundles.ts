@@ -12,16 +12,19 @@ function checkBundle(platform: string): void {
 
   const bundlePath = path.join(directory, fileName);
   const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
-  if (!sources.includes('/src/shell/AppRoot.tsx'))
+  if (!sources.includes('/src/shell/AppRoot.tsx')) {
     throw new Error(`${bundlePath}.map does not list /src/shell/AppRoot.tsx`);
+  }
 
   const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE.test(source));
-  if (developmentSources.length > 0)
+  if (developmentSources.length > 0) {
     throw new Error(`The ${platform} bundle includes ${developmentSources.join(', ')}`);
+  }
 
   const { size } = statSync(bundlePath);
-  if (size > MAX_BUNDLE_BYTES)
+  if (size > MAX_BUNDLE_BYTES) {
     throw new Error(`The ${platform} bundle is ${size} bytes; the limit is ${MAX_BUNDLE_BYTES}`);
+  }
   console.log(
     `${platform}: ${(size / 1e6).toFixed(2)} MB of bytecode, ${sources.length} sources, none from dev/`,
   );

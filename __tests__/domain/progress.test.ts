@@ -90,6 +90,19 @@ describe('due payments', () => {
     });
   });
 
+  test('a payment is no more than what a loan that is ahead still owes', () => {
+    const { thisMonth } = getProgress(payVisa({ kind: 'statement', amount: 60 }), TODAY);
+    expect(thisMonth[0].outstanding).toBe(61.01);
+  });
+
+  test('a statement covers the due dates before it', () => {
+    const { missed } = getProgress(
+      payVisa({ kind: 'statement', amount: 4700, date: '2027-01-20' }),
+      '2027-01-20',
+    );
+    expect(missed.map(({ loan }) => loan.name)).toEqual(['Car']);
+  });
+
   test('the old loans are listed until a refinance is taken', () => {
     const data = addLockedRun(TWO_LOANS, {
       scenario: buildOffer({ loanIds: ['loan-1', 'loan-2'] }),

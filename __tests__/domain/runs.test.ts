@@ -1,5 +1,5 @@
 import { toMonth } from '@/shared/domain/calendar/calendar';
-import { buildComparison } from '@/shared/domain/figures/comparison';
+import { buildComparison, findCheaperMethod } from '@/shared/domain/figures/comparison';
 import { buildRunFigures } from '@/shared/domain/figures/runFigures';
 import { previewPlan } from '@/shared/domain/plans/computePlan';
 import { previewRefinance } from '@/shared/domain/refinance/preview';
@@ -51,6 +51,23 @@ describe('figures', () => {
       buildRun(buildInputs({ settings: { bufferAmount: 50 } })),
     );
     expect(ruleOutcomes[0]).toMatchObject({ kind: 'cap', limit: 500, highestMonth: 450 });
+  });
+
+  test('an extra after the last payment is listed as unused', () => {
+    const run = buildRun(buildInputs({ settings: { extras: [{ month: '2040-01', amount: 50 }] } }));
+    expect(buildRunFigures(run).ruleOutcomes.at(-1)).toMatchObject({
+      kind: 'one_off',
+      total: null,
+    });
+  });
+
+  test('snowball points to a cheaper avalanche', () => {
+    const loans = [
+      buildLoan({ balance: 1000, aprPct: 5, minPayment: 30 }),
+      buildLoan({ id: 'B', balance: 4000, aprPct: 19, minPayment: 100 }),
+    ];
+    const run = buildRun(buildInputs({ loans, settings: { monthlyCap: 300, method: 'snowball' } }));
+    expect(findCheaperMethod(run)).toEqual({ strategy: 'avalanche', saving: 150.86 });
   });
 
   test('a payment that rises under lower monthly says why', () => {

@@ -100,8 +100,9 @@ test('a squeezed borrower weighs two offers, takes one and follows it for a year
   await app.openTab('Refinance');
   for (const offer of SQUEEZED.scenarios) {
     await app.pressButton('Test an offer');
-    for (const { name } of SQUEEZED.loans.slice(0, 3))
+    for (const { name } of SQUEEZED.loans.slice(0, 3)) {
       await page.getByRole('checkbox', { name }).click();
+    }
     await app.fillFields({
       APR: String(offer.aprPct),
       'Term in months': String(offer.termMonths),

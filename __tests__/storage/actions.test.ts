@@ -54,6 +54,11 @@ test.each([
   expect(getLoans(store)).toMatchObject(before);
 });
 
+test('balances stay tracked when the settings were lost', async () => {
+  const store = await openData({ ...TRACKED, settings: 'corrupt' });
+  expect(getLoans(store)[0].balance).toBe(1621.38);
+});
+
 test('locking supersedes the earlier plan', async () => {
   const store = await openData(TRACKED);
   await lockRun(store, await runOptimization(store, FORMATTER));

@@ -46,6 +46,11 @@ test('a backup saved again by a Windows editor reads the same', () => {
 
 test.each([
   ['an empty file', '', 'backupForeign'],
+  [
+    'an entry of an unknown loan',
+    editBackup((backup) => (backup.entries.data[0].loanId = 'x')),
+    'backupInvalid: entries.loanId',
+  ],
   ['other JSON', '[1, 2]', 'backupForeign'],
   ['a cut-off file', TEXT.slice(0, 500), 'backupTruncated'],
   ['a newer file', editBackup((backup) => (backup.version = 2)), 'backupNewer'],

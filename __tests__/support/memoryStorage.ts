@@ -32,8 +32,9 @@ export function createMemoryStorage(data = {}) {
 
   function countWrite(key) {
     storage.writeCount += 1;
-    if (storage.shouldFailWrite(key, storage.writeCount - 1))
+    if (storage.shouldFailWrite(key, storage.writeCount - 1)) {
       throw new Error(`Write of "${key}" failed`);
+    }
   }
 
   return storage;

@@ -109,8 +109,9 @@ for (const [name, createData] of [
     test.setTimeout(LAUNCH_COUNT * 120_000);
     const data = addCredits(createData(), 1);
     const samples = [];
-    while (samples.length < LAUNCH_COUNT)
+    while (samples.length < LAUNCH_COUNT) {
       samples.push(await measureScreens(app, page, context, data));
+    }
     console.log(name, getMedians(samples));
     await expect(app.getButton('Share PDF')).toBeEnabled();
   });

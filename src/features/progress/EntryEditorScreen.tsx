@@ -4,7 +4,11 @@ import type { ReactNode } from 'react';
 import { isOpenLoan } from '@/shared/domain/loans/loan';
 import type { EntryInput } from '@/shared/domain/progress/entry';
 import { createId } from '@/shared/lib/ids';
-import { selectCurrentLoans, selectProgress } from '@/shared/lib/state/selectors';
+import {
+  selectCurrentLoans,
+  selectProgress,
+  selectTrackedFrom,
+} from '@/shared/lib/state/selectors';
 import type { AppState } from '@/shared/lib/state/store';
 import { useInitialAppState } from '@/shared/lib/state/StoreContext';
 import { NotFoundScreen } from '@/shared/ui/screen/NotFoundScreen';
@@ -14,7 +18,7 @@ import { EntryEditor } from './components/EntryEditor';
 function createBlankEntry(state: AppState, kind: EntryInput['kind']): EntryInput | undefined {
   const loans = selectCurrentLoans(state);
   const loan = selectProgress(state)?.nextPayment?.loan ?? loans.find(isOpenLoan) ?? loans[0];
-  if (!loan || state.settings.trackedFrom === null) return undefined;
+  if (!loan || selectTrackedFrom(state) === null) return undefined;
   return { id: createId(), loanId: loan.id, kind, date: state.today, amount: 0, dueDate: null };
 }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { openOptimize } from '@/shared/lib/navigation';
-import { selectProgress } from '@/shared/lib/state/selectors';
+import { selectProgress, selectTrackedFrom } from '@/shared/lib/state/selectors';
 import { useAppState } from '@/shared/lib/state/StoreContext';
 import { EmptyState } from '@/shared/ui/components/EmptyState';
 import { Deferred } from '@/shared/ui/screen/Deferred';
@@ -20,7 +20,7 @@ import { ProgressSummary } from './components/ProgressSummary';
 export function ProgressScreen(): ReactNode {
   const { t } = useTranslation();
   const progress = useAppState(selectProgress);
-  const isTracking = useAppState((state) => state.settings.trackedFrom !== null);
+  const isTracking = useAppState(selectTrackedFrom) !== null;
   return (
     <Screen>
       <TabHeader title={t('common.tabs.progress')} />

@@ -1,18 +1,30 @@
 import { z } from 'zod';
 
-import { getById } from '@/shared/domain/arrays';
 import type { Day } from '@/shared/domain/calendar/calendar';
-import type { Loan } from '@/shared/domain/loans/loan';
 import type { EntryInput } from '@/shared/domain/progress/entry';
+import type { TrackedLoan } from '@/shared/domain/progress/trackLoan';
 import { t } from '@/shared/lib/i18n';
 import type { Formatter } from '@/shared/lib/i18n/formatter';
 import { getFieldSchemas } from '@/shared/ui/forms/fieldSchemas';
 
 type EntryFormValues = Record<'loanId' | 'date' | 'amount', string>;
 
+/** A new entry cannot precede the latest typed balance; a saved one may move within the history. */
+function getEarliestEntryDate(
+  entry: EntryInput,
+  loans: readonly TrackedLoan[],
+  loanId: string,
+): Day {
+  const loan = loans.find(({ current }) => current.id === loanId);
+  if (!loan) throw new Error(`No tracked loan has id "${loanId}"`);
+  return loan.lines.some((line) => line.entryId === entry.id)
+    ? loan.balanceDate
+    : loan.lastTypedDate;
+}
+
 export function createEntryFormSchema(
   entry: EntryInput,
-  loans: readonly Loan[],
+  loans: readonly TrackedLoan[],
   today: Day,
   formatter: Formatter,
 ): z.ZodType<EntryInput, EntryFormValues> {
@@ -24,7 +36,7 @@ export function createEntryFormSchema(
       amount: entry.kind === 'payment' ? fields.positiveMoney : fields.money,
     })
     .transform((values, context) => {
-      const { balanceDate } = getById(loans, values.loanId);
+      const balanceDate = getEarliestEntryDate(entry, loans, values.loanId);
       if (values.date < balanceDate) {
         context.addIssue({
           code: 'custom',

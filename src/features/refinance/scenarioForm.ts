@@ -11,7 +11,7 @@ type ScenarioFormValues = Record<'name' | 'amount' | 'aprPct' | 'termMonths' | '
   loanIds: string[];
 };
 export type ScenarioForm = UseFormReturn<ScenarioFormValues, unknown, RefinanceOffer>;
-export type ScenarioFormSchema = z.ZodType<RefinanceOffer, ScenarioFormValues>;
+type ScenarioFormSchema = z.ZodType<RefinanceOffer, ScenarioFormValues>;
 
 export function createScenarioFormSchema(id: string, formatter: Formatter): ScenarioFormSchema {
   const fields = getFieldSchemas(formatter);

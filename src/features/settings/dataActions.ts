@@ -37,7 +37,7 @@ async function pickBackup(): Promise<UserData | null> {
 
 export function useRestoreAction(): AsyncAction<[]> {
   const store = useAppStore();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   return useAsyncAction(async () => {
     const backup = await pickBackup();
     if (!backup) return;
@@ -48,7 +48,7 @@ export function useRestoreAction(): AsyncAction<[]> {
       entries: t('settings.entries', { count: backup.entries.length }),
     });
     if (
-      await confirm({
+      await requestConfirmation({
         title: t('settings.restoreTitle'),
         message,
         confirmLabel: t('settings.restoreConfirm'),
@@ -63,7 +63,7 @@ export function useRestoreAction(): AsyncAction<[]> {
 
 export function useResetAction(): AsyncAction<[]> {
   const store = useAppStore();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   return useAsyncAction(async () => {
     const questions = [
       {
@@ -78,7 +78,7 @@ export function useResetAction(): AsyncAction<[]> {
       },
     ];
     for (const question of questions) {
-      if (!(await confirm({ ...question, isDestructive: true }))) return;
+      if (!(await requestConfirmation({ ...question, isDestructive: true }))) return;
     }
     await store.eraseUserData();
     await deleteExportedFiles().then(

@@ -41,13 +41,15 @@ export function BudgetAlerts({ alerts, inputs, onApply }: Props): ReactNode {
       label: describeFix(fix),
       onPress: () => onApply(applyFix(inputs.settings, fix)),
     }));
-    if (canRefinanceHelp(alert))
+    if (canRefinanceHelp(alert)) {
       actions.push({
         label: t('budget.fixes.refinance'),
         onPress: () => router.navigate('/scenarios/new?useInPlan=true'),
       });
-    if (alert.code === 'no_loans')
+    }
+    if (alert.code === 'no_loans') {
       actions.push({ label: t('loan.add'), onPress: () => router.navigate('/loans/new') });
+    }
     return actions;
   }
 

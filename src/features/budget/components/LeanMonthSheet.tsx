@@ -26,10 +26,12 @@ export function LeanMonthSheet({ inputs, onAdd, onClose }: Props): ReactNode {
     .transform(toMonth)
     .superRefine((month, context) => {
       const conflictingLoan = findLeanMonthConflict(month, inputs);
-      if (inputs.settings.leanMonths.includes(month))
+      if (inputs.settings.leanMonths.includes(month)) {
         context.addIssue(t('budget.months.alreadyLean'));
-      if (conflictingLoan)
+      }
+      if (conflictingLoan) {
         context.addIssue(t('budget.months.breaksClearBy', { name: conflictingLoan.name }));
+      }
     });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ month: monthSchema })),

@@ -10,8 +10,9 @@ export function WhatIfSummary({ whatIf, savedWhatIf, inputs }: WhatIfComparison)
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { outcome, alerts } = whatIf;
-  if (!outcome)
+  if (!outcome) {
     return alerts[0] && <FormSummary tone="error" text={t(`alerts.titles.${alerts[0].code}`)} />;
+  }
 
   const summary = t('budget.whatIf.summary', {
     month: formatter.formatMonth(outcome.debtFreeDate),

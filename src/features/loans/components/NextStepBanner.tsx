@@ -26,9 +26,11 @@ export function NextStepBanner(): ReactNode {
   );
 
   if (!loans.some(isOpenLoan)) return null;
-  if (latestRun && !haveLoansChanged(latestRun, loans))
+  if (latestRun && !haveLoansChanged(latestRun, loans)) {
     return renderStep('lock', () => openRun(latestRun.id));
-  if (findCapBlocks(settings).length > 0)
+  }
+  if (findCapBlocks(settings).length > 0) {
     return renderStep('budget', () => router.navigate('/budget'));
+  }
   return renderStep('run', openOptimize);
 }

@@ -42,10 +42,11 @@ export function PaymentField({ form }: Props): ReactNode {
   const defaultText = formatter.formatInput(defaultPayment, 'money');
 
   useEffect(() => {
-    if (!isTyped)
+    if (!isTyped) {
       setValue('currentPayment', defaultText, {
         shouldValidate: getFieldState('currentPayment').invalid,
       });
+    }
   }, [isTyped, defaultText, setValue, getFieldState]);
 
   const hint = suggestion

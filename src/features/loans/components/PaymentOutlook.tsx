@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { calculateMonthlyInterest } from '@/shared/domain/loans/amortization';
 import { isOpenLoan } from '@/shared/domain/loans/loan';
@@ -10,6 +10,7 @@ import { useFormatter } from '@/shared/lib/i18n/FormatterContext';
 import { selectToday } from '@/shared/lib/state/selectors';
 import { useAppState } from '@/shared/lib/state/StoreContext';
 import { Notice } from '@/shared/ui/components/Notice';
+import { useParsedValues } from '@/shared/ui/forms/useParsedValues';
 
 import type { LoanForm, LoanFormSchema } from '../loanForm';
 
@@ -25,10 +26,11 @@ export function PaymentOutlook({ form, schema }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatMonth } = useFormatter();
   const today = useAppState(selectToday);
-  const details = schema.safeParse({
-    ...useWatch({ control: form.control }),
-    ...DRAFT_IDENTITY,
-  }).data;
+  const draftSchema = useMemo(
+    () => z.preprocess((values: object) => ({ ...values, ...DRAFT_IDENTITY }), schema),
+    [schema],
+  );
+  const details = useParsedValues(form, draftSchema);
   if (!details || !isOpenLoan(details)) return null;
 
   const loan = { ...details, ...DRAFT_IDENTITY };

@@ -32,8 +32,9 @@ export function PreChecks({ alerts, inputs }: Props): ReactNode {
       },
     };
     const links: { label: string; href: string }[] = [linkBySource[getAlertSource(alert)]];
-    if (canRefinanceHelp(alert))
+    if (canRefinanceHelp(alert)) {
       links.push({ label: t('budget.fixes.refinance'), href: '/scenarios/new?useInPlan=true' });
+    }
     return links.map(({ label, href }) => ({ label, onPress: () => router.navigate(href) }));
   }
 

@@ -23,10 +23,10 @@ interface Props {
 export function DuePayments({ progress: { missed, thisMonth, nextMonth } }: Props): ReactNode {
   const { t } = useTranslation();
   const store = useAppStore();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const { formatMoney } = useFormatter();
   const catchUpAction = useAsyncAction(async () => {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('progress.due.catchUpTitle', { count: missed.length }),
       message: t('progress.due.catchUpMessage', {
         amount: formatMoney(sumMoney(missed, (due) => due.outstanding)),

@@ -9,7 +9,12 @@ import { findOwedBeforePayment } from '@/shared/domain/progress/editEntries';
 import type { EntryInput } from '@/shared/domain/progress/entry';
 import { useFormatter } from '@/shared/lib/i18n/FormatterContext';
 import { deleteEntry, saveEntry } from '@/shared/lib/state/entryActions';
-import { selectCurrentLoans, selectToday } from '@/shared/lib/state/selectors';
+import {
+  selectCurrentLoans,
+  selectToday,
+  selectTrackedFrom,
+  selectTrackedLoans,
+} from '@/shared/lib/state/selectors';
 import { useAppState, useAppStore } from '@/shared/lib/state/StoreContext';
 import { AppText } from '@/shared/ui/components/AppText';
 import { ChoiceField } from '@/shared/ui/forms/ChoiceField';
@@ -29,13 +34,13 @@ interface Props {
 export function EntryEditor({ entry, isNew }: Props): ReactNode {
   const { t } = useTranslation();
   const store = useAppStore();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const formatter = useFormatter();
   const today = useAppState(selectToday);
-  const storedLoans = useAppState((state) => state.loans);
+  const trackedLoans = useAppState(selectTrackedLoans);
   const currentLoans = useAppState(selectCurrentLoans);
   const form = useForm({
-    resolver: zodResolver(createEntryFormSchema(entry, storedLoans, today, formatter)),
+    resolver: zodResolver(createEntryFormSchema(entry, trackedLoans, today, formatter)),
     defaultValues: {
       loanId: entry.loanId,
       date: entry.date,
@@ -50,19 +55,19 @@ export function EntryEditor({ entry, isNew }: Props): ReactNode {
 
   /** Returns the amount to store, or null if the user has more to do. */
   async function clampPayment(payment: EntryInput): Promise<number | null> {
-    const { entries, settings } = store.getState();
+    const state = store.getState();
     const owed = findOwedBeforePayment(
-      getById(storedLoans, payment.loanId),
-      entries,
+      getById(state.loans, payment.loanId),
+      state.entries,
       payment,
-      settings.trackedFrom,
+      selectTrackedFrom(state),
     );
     if (payment.amount <= owed) return payment.amount;
     if (owed === 0) {
       form.setError('date', { message: t('entry.nothingOwed') });
       return null;
     }
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('entry.clampTitle'),
       message: t('entry.clampMessage', {
         name: selectedLoan.name,

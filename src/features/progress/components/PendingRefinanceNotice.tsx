@@ -18,11 +18,11 @@ interface Props {
 export function PendingRefinanceNotice({ run }: Props): ReactNode {
   const { t } = useTranslation();
   const store = useAppStore();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const { formatMoney } = useFormatter();
   const refinance = useAppState((state) => findPendingRefinance(run, state.loans));
   const takeAction = useAsyncAction(async ({ name, amount }: RefinanceOffer) => {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('progress.refinance.confirmTitle'),
       message: t('progress.refinance.confirmMessage', { name, amount: formatMoney(amount) }),
       confirmLabel: t('progress.refinance.confirm'),

@@ -8,8 +8,9 @@ type Content = Html | string | number | null | false | readonly Content[];
 const SPECIAL_CHARACTERS = /[&<>"']/g;
 
 function toMarkup(content: Content): string {
-  if (typeof content === 'string')
+  if (typeof content === 'string') {
     return content.replace(SPECIAL_CHARACTERS, (character) => `&#${character.charCodeAt(0)};`);
+  }
   if (typeof content === 'number') return String(Math.round(content * 100) / 100);
   if (!content) return '';
   return 'markup' in content ? content.markup : content.map(toMarkup).join('');

@@ -9,7 +9,7 @@ import { createPlanSetup, type PlanSetup, sumRequiredPayments } from '../plans/p
 import type { Simulation } from '../plans/simulate';
 import { applyScenario } from '../refinance/closing';
 
-export type DebtFreeByResult =
+type DebtFreeByResult =
   | { kind: 'cap'; cap: number }
   | { kind: 'loan_cap'; loanName: string }
   | { kind: 'too_soon' | 'lean_months'; earliestMonthIndex: MonthIndex };
@@ -23,8 +23,9 @@ function simulateWithCap(setup: PlanSetup, cap: number): Simulation {
 function findObstacle(setup: PlanSetup, targetMonth: number): DebtFreeByResult | null {
   const { outcomes, lastMonth } = simulateWithCap(setup, MAX_AMOUNT);
   if (lastMonth <= targetMonth) return null;
-  if (targetMonth < 1)
+  if (targetMonth < 1) {
     return { kind: 'too_soon', earliestMonthIndex: setup.calendar.firstMonthIndex };
+  }
 
   const cappedOutcome = outcomes.find(
     ({ loan, payoffMonth }) => payoffMonth > targetMonth && loan.maximumCents !== Infinity,

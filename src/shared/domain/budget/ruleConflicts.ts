@@ -8,7 +8,7 @@ import { createPlanCalendar, toPlanMonth } from '../plans/planCalendar';
 import { createPlanSetup, sumRequiredPayments } from '../plans/planSetup';
 import { applyScenario, getKeptLoans } from '../refinance/closing';
 
-export type RuleConflict =
+type RuleConflict =
   | { field: 'atMost'; reason: 'under_minimum' | 'under_floor' | 'under_clear_by'; amount: number }
   | { field: 'clearBy'; reason: 'unreachable' };
 
@@ -61,8 +61,9 @@ export function findRuleConflict(
   inputs: PlanInputs,
 ): RuleConflict | null {
   const clearByFloor = findClearByFloor(rule, loan, inputs);
-  if (rule.clearBy !== null && clearByFloor === null)
+  if (rule.clearBy !== null && clearByFloor === null) {
     return { field: 'clearBy', reason: 'unreachable' };
+  }
 
   const lowerBounds = [
     { reason: 'under_minimum', amount: loan.minPayment },

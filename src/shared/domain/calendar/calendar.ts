@@ -1,5 +1,4 @@
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { parseISO } from 'date-fns/parseISO';
@@ -39,10 +38,6 @@ export function getDayOfMonth(day: Day): number {
 
 export function shiftDay(day: Day, dayCount: number): Day {
   return toDay(addDays(toDate(day), dayCount));
-}
-
-export function countDaysBetween(earlierDay: Day, laterDay: Day): number {
-  return differenceInCalendarDays(toDate(laterDay), toDate(earlierDay));
 }
 
 export function compareDays(left: Day, right: Day): number {

@@ -39,7 +39,7 @@ export function getCreditBalance(ledger: readonly LedgerRow[]): number {
   );
 }
 
-export function hasTransaction(ledger: readonly LedgerRow[], transactionId: string): boolean {
+function hasTransaction(ledger: readonly LedgerRow[], transactionId: string): boolean {
   return ledger.some((row) => row.transactionId === transactionId);
 }
 

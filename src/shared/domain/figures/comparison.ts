@@ -1,4 +1,5 @@
 import { compareDays, type Day } from '../calendar/calendar';
+import { subtractMoney } from '../money/money';
 import {
   calculateSaving,
   getDebtFreeDate,
@@ -27,6 +28,17 @@ export function listPlans(run: RunResult): Plan[] {
   return STRATEGIES.flatMap((strategy) =>
     [run, ...run.alternatives].filter((plan) => plan.strategy === strategy),
   );
+}
+
+/** Returns the cheapest other method, if it saves at least one whole unit on the same budget. */
+export function findCheaperMethod(run: RunResult): { strategy: Strategy; saving: number } | null {
+  const cheapestPlan = listPlans(run).reduce((cheapest, plan) =>
+    plan.totalInterest < cheapest.totalInterest ? plan : cheapest,
+  );
+  const saving = subtractMoney(run.totalInterest, cheapestPlan.totalInterest);
+  return run.strategy !== 'lower_monthly' && saving >= 1
+    ? { strategy: cheapestPlan.strategy, saving }
+    : null;
 }
 
 export function buildComparison(run: RunResult): ComparisonOption[] {

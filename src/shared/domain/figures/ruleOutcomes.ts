@@ -1,7 +1,7 @@
 import { getById } from '../arrays';
 import { getFirstPlanMonth, getOneOffExtra, type Step } from './steps';
 import { getLoanRule } from '../budget/budget';
-import { getNextDueMonth, type MonthIndex, toMonthIndex } from '../calendar/calendar';
+import { getNextDueMonth, type Month, type MonthIndex, toMonthIndex } from '../calendar/calendar';
 import type { LoanSnapshot } from '../loans/loan';
 import { subtractMoney } from '../money/money';
 import { getClearByMonth } from '../plans/loanRules';
@@ -22,8 +22,11 @@ export type RuleOutcome =
       targetMonthIndex: MonthIndex;
       payoffMonthIndex: MonthIndex;
     }
-  | { kind: 'one_off'; monthIndex: MonthIndex; amount: number; total: number }
-  | { kind: 'lean'; monthIndex: MonthIndex; total: number };
+  | { kind: 'one_off'; monthIndex: MonthIndex; amount: number; total: MonthTotal }
+  | { kind: 'lean'; monthIndex: MonthIndex; total: MonthTotal };
+
+/** Null when the plan does not apply the rule to that month. */
+type MonthTotal = number | null;
 
 function listBudgetOutcomes(run: RunResult, steps: readonly Step[]): RuleOutcome[] {
   const { monthlyCap, bufferAmount, alertThresholdPct } = run.inputsSnapshot.settings;
@@ -71,12 +74,15 @@ function listLoanOutcomes(
   const targetMonthIndex = getClearByMonth(rule, loan);
 
   const outcomes: RuleOutcome[] = [];
-  if (rule.atLeast !== null)
+  if (rule.atLeast !== null) {
     outcomes.push({ kind: 'at_least', loan, limit: rule.atLeast, payment: allocation.required });
-  if (rule.atMost !== null)
+  }
+  if (rule.atMost !== null) {
     outcomes.push({ kind: 'at_most', loan, limit: rule.atMost, payment: highestPayment });
-  if (rule.isMinimumOnly)
+  }
+  if (rule.isMinimumOnly) {
     outcomes.push({ kind: 'minimum_only', loan, limit: loan.minPayment, payment: highestPayment });
+  }
   if (targetMonthIndex !== null) {
     outcomes.push({
       kind: 'clear_by',
@@ -88,13 +94,24 @@ function listLoanOutcomes(
   return outcomes;
 }
 
-function listMonthOutcomes(
-  run: RunResult,
-  { kind, firstMonthIndex: monthIndex, total }: Step,
-): RuleOutcome[] {
-  if (kind === 'one_off')
-    return [{ kind, monthIndex, total, amount: getOneOffExtra(run, monthIndex) }];
-  return kind === 'lean' ? [{ kind, monthIndex, total }] : [];
+function listMonthOutcomes(run: RunResult, steps: readonly Step[]): RuleOutcome[] {
+  const { extras, leanMonths } = run.inputsSnapshot.settings;
+  const ruledSteps = steps.filter(({ kind }) => kind === 'one_off' || kind === 'lean');
+  const findMonthTotal = (month: Month): { monthIndex: MonthIndex; total: MonthTotal } => {
+    const monthIndex = toMonthIndex(month);
+    return {
+      monthIndex,
+      total: ruledSteps.find((step) => step.firstMonthIndex === monthIndex)?.total ?? null,
+    };
+  };
+  return [
+    ...extras.map(({ month, amount }): RuleOutcome => ({
+      kind: 'one_off',
+      amount,
+      ...findMonthTotal(month),
+    })),
+    ...leanMonths.map((month): RuleOutcome => ({ kind: 'lean', ...findMonthTotal(month) })),
+  ];
 }
 
 export function buildRuleOutcomes(run: RunResult, steps: readonly Step[]): RuleOutcome[] {
@@ -106,11 +123,12 @@ export function buildRuleOutcomes(run: RunResult, steps: readonly Step[]): RuleO
     ...run.allocations.flatMap((allocation) =>
       listLoanOutcomes(run, getById(plannedLoans, allocation.loanId), allocation, firstPlanMonth),
     ),
-    ...steps.flatMap((step) => listMonthOutcomes(run, step)),
+    ...listMonthOutcomes(run, steps),
   ];
 }
 
 export function needsAttention(outcome: RuleOutcome): boolean {
   if (outcome.kind === 'threshold') return outcome.isReached;
+  if ('total' in outcome) return outcome.total === null;
   return outcome.kind === 'clear_by' && outcome.payoffMonthIndex > outcome.targetMonthIndex;
 }

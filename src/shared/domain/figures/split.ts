@@ -80,8 +80,9 @@ function findReason(
   if (rule.isMinimumOnly) return { kind: 'minimum_only' };
   if (payment === rule.atMost) return { kind: 'loan_cap' };
   if (payment === required && required > loan.minPayment) return { kind: 'floor' };
-  if (run.strategy === 'lower_monthly')
+  if (run.strategy === 'lower_monthly') {
     return findLowerMonthlyReason(loan, payment, payoffMonth - firstDueMonth + 1);
+  }
   if (payment > loan.minPayment) return { kind: run.strategy };
 
   const extraFromMonthIndex = findFirstExtraMonth(allocation, firstDueMonth, firstPlanMonth);

@@ -16,7 +16,7 @@ export const LOAN_TYPES = ['mortgage', 'auto', 'student', 'personal', 'card', 'o
 export type LoanType = (typeof LOAN_TYPES)[number];
 
 const promoSchema = z.object({ aprPct: aprSchema, endsOn: daySchema });
-export type Promo = z.infer<typeof promoSchema>;
+type Promo = z.infer<typeof promoSchema>;
 
 const interestTermsSchema = z.object({
   aprPct: aprSchema,

@@ -8,7 +8,7 @@ import { projectAsToday } from '../plans/asToday';
 const ESCROW_PAYMENT_RATIO = 1.15;
 const ESCROW_MONTHS_EARLY = 12;
 
-export interface Payoff {
+interface Payoff {
   date: Day;
   paymentCount: number;
 }

@@ -7,7 +7,7 @@ type ParseError =
 
 type ParseResult = { value: number; error: null } | { value: null; error: ParseError };
 
-const CURRENCY_SIGN = `(?:[a-z]{0,2}\\p{Sc}|kr\\.?|fr\\.?|rs\\.?|zł|kč|ft|lei|rp|rm|r|${CURRENCY_CODES.join('|')})`;
+const CURRENCY_SIGN = `(?:[a-z]{0,2}[$¢£¥฿₠-₿]|kr\\.?|fr\\.?|rs\\.?|zł|kč|ft|lei|rp|rm|r|${CURRENCY_CODES.join('|')})`;
 const CURRENCY_AFFIX = new RegExp(`^${CURRENCY_SIGN}|${CURRENCY_SIGN}$`, 'iu');
 const PERCENT_AFFIX = /^%|%$/;
 // Inner groups of two digits are the Indian system: 12,34,567.

@@ -36,8 +36,9 @@ export function projectAsToday(loans: readonly LoanSnapshot[], today: Day): AsTo
     payoffDate: outcome.payoffMonth === Infinity ? null : getPayoffDate(outcome, calendar),
     stretches: getStretches(outcome),
   }));
-  if (lastMonth === Infinity)
+  if (lastMonth === Infinity) {
     return { totalInterest: null, debtFreeDate: null, loans: projections };
+  }
   return {
     totalInterest: sumMoney(outcomes, getInterestPaid),
     debtFreeDate: getLatestDay(projections.flatMap((projection) => projection.payoffDate ?? [])),

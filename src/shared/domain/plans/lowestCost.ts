@@ -87,8 +87,9 @@ function* refineStarts(state: SearchState): Task<void> {
         .map(({ loan }) => loan);
       for (const [index, first] of movableLoans.entries()) {
         if (isExhausted(state)) return;
-        for (const second of movableLoans.slice(index))
+        for (const second of movableLoans.slice(index)) {
           yield* refinePair(state, first, second, stepSize);
+        }
       }
     } while (state.paidCents < previousPaidCents);
   }

@@ -10,8 +10,9 @@ import {
   type MonthIndex,
   toMonthIndex,
 } from '../calendar/calendar';
+import { calculateMonthlyInterest } from '../loans/amortization';
 import { isOpenLoan, type LoanSnapshot } from '../loans/loan';
-import { fromCents, subtractMoney, sumMoney } from '../money/money';
+import { addMoney, fromCents, subtractMoney, sumMoney } from '../money/money';
 
 export interface DuePayment {
   loan: LoanSnapshot;
@@ -31,24 +32,37 @@ function getAttributedMonth(payment: EntryInput, dueDay: number): MonthIndex {
     : nextDueMonth - 1;
 }
 
+/** The most that the next due date can ask. The extra cent covers the rounding of the balance. */
+function estimatePayoffAmount(loan: LoanSnapshot): number {
+  return isOpenLoan(loan)
+    ? addMoney(loan.balance + 0.01, calculateMonthlyInterest(loan.balance, loan.aprPct))
+    : 0;
+}
+
 function listLoanDuePayments(
   followedLoan: FollowedLoan,
   payments: readonly EntryInput[],
   lastMonthIndex: MonthIndex,
 ): DuePayment[] {
-  const { current: loan, schedule, balanceDate } = followedLoan;
+  const { current: loan, schedule, balanceDate, lastTypedDate } = followedLoan;
   const { dueDay } = schedule.loan;
+  const payoffAmount = estimatePayoffAmount(loan);
   const paymentsByMonth = groupBy(payments, (payment) => getAttributedMonth(payment, dueDay));
   return createRange(schedule.firstMonthIndex, lastMonthIndex)
     .map((monthIndex, index) => {
-      const planned = fromCents(schedule.paymentCents[index] ?? 0);
+      const dueDate = getDueDate(monthIndex, dueDay);
       const logged = sumMoney(paymentsByMonth.get(monthIndex) ?? [], (payment) => payment.amount);
-      const outstanding = isOpenLoan(loan) ? Math.max(0, subtractMoney(planned, logged)) : 0;
-      return { loan, dueDate: getDueDate(monthIndex, dueDay), planned, logged, outstanding };
+      const payable = addMoney(logged, dueDate < lastTypedDate ? 0 : payoffAmount);
+      const planned = Math.min(fromCents(schedule.paymentCents[index] ?? 0), payable);
+      return {
+        loan,
+        dueDate,
+        planned,
+        logged,
+        outstanding: Math.max(0, subtractMoney(planned, logged)),
+      };
     })
-    .filter(
-      (due) => due.dueDate > balanceDate && due.planned > 0 && due.logged + due.outstanding > 0,
-    );
+    .filter((due) => due.dueDate > balanceDate && due.planned > 0);
 }
 
 /** Lists the plan's payments up to the end of next month, oldest first. */

@@ -22,8 +22,10 @@ export interface HistoryLine {
 
 export interface TrackedLoan {
   current: LoanSnapshot;
-  /** No entry may be dated before this day. */
+  /** The day of the opening balance. No entry may be dated before it. */
   balanceDate: Day;
+  /** The latest day on which a balance was typed. It covers every payment before it. */
+  lastTypedDate: Day;
   isRefinanced: boolean;
   /** Oldest first. */
   lines: HistoryLine[];
@@ -95,6 +97,7 @@ export function trackLoan(
       termMonths: Math.max(1, loan.termMonths - elapsedMonths),
     },
     balanceDate,
+    lastTypedDate: lines.findLast((line) => line.kind === 'statement')?.date ?? balanceDate,
     isRefinanced: refinancedOn !== null,
     lines,
   };

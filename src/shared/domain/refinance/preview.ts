@@ -66,8 +66,9 @@ function findRefinanceWarnings(preview: Omit<RefinancePreview, 'warnings'>): War
   if (lifetimeSaving !== null && lifetimeSaving < 0) {
     warnings.push({ code: 'refinance_costs_more', loanId: null, amount: -lifetimeSaving });
   }
-  if (amountCents < balanceCents)
+  if (amountCents < balanceCents) {
     warnings.push({ code: 'cash_at_closing', loanId: null, amount: cashAtClosing });
+  }
   if (cashAtClosing < 0) warnings.push({ code: 'cash_out', loanId: null, amount: -cashAtClosing });
   return warnings;
 }

@@ -44,11 +44,12 @@ export function* computeRun(inputs: PlanInputs): Task<RunResult> {
     yield;
     const { plan } = yield* computeStrategy(strategy);
     if (plan) result.alternatives.push(plan);
-    else
+    else {
       result.blockedStrategies.push({
         strategy,
         isCapMissing: inputs.settings.monthlyCap === null,
       });
+    }
   }
   return result;
 }

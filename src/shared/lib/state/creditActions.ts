@@ -21,8 +21,9 @@ function creditPurchases(
     for (const { transactionId, productId } of purchases) {
       const credits = CREDITS_BY_PRODUCT_ID.get(productId);
       // An unknown product stays unrecorded, so a release that knows it can still restore it.
-      if (credits)
+      if (credits) {
         ledger = appendGrant(ledger, { kind, transactionId, productId, credits }, time.timestamp);
+      }
     }
     await commit({ ledger }).catch((error: unknown) => {
       throw new AppError('purchaseNotSaved', String(error));
@@ -36,8 +37,9 @@ export async function buyPack(
   billing: Billing,
   productId: string,
 ): Promise<number> {
-  if (store.loadProblems.get('ledger') === 'newer')
+  if (store.loadProblems.get('ledger') === 'newer') {
     throw new AppError('newerData', 'collection "ledger"');
+  }
   return creditPurchases(store, [await billing.purchase(productId)], 'purchase');
 }
 

@@ -4,14 +4,20 @@ import { recordBalances } from '@/shared/domain/progress/editEntries';
 import type { Entry, EntryInput } from '@/shared/domain/progress/entry';
 
 import { createId } from '../ids';
+import { selectTrackedFrom } from './selectors';
 import type { AppStore } from './store';
 
 function updateEntries(
   store: AppStore,
   getEntries: (entries: Entry[]) => EntryInput[],
 ): Promise<void> {
-  return store.update(({ loans, entries, settings, today }) => ({
-    entries: recordBalances(loans, getEntries(entries), settings.trackedFrom, today),
+  return store.update((state) => ({
+    entries: recordBalances(
+      state.loans,
+      getEntries(state.entries),
+      selectTrackedFrom(state),
+      state.today,
+    ),
   }));
 }
 

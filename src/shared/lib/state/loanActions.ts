@@ -5,7 +5,7 @@ import type { Entry } from '@/shared/domain/progress/entry';
 import { markLockedRunStale } from '@/shared/domain/runs/runLifecycle';
 
 import { createId } from '../ids';
-import { selectCurrentLoans } from './selectors';
+import { selectCurrentLoans, selectTrackedFrom } from './selectors';
 import type { AppStore } from './store';
 
 export function addLoan(store: AppStore, details: LoanDetails): Promise<void> {
@@ -22,7 +22,7 @@ export function editLoan(store: AppStore, loanId: string, details: LoanDetails):
 
     const loan = getById(state.loans, loanId);
     const runs = markLockedRunStale(state.runs);
-    if (state.settings.trackedFrom === null) {
+    if (selectTrackedFrom(state) === null) {
       return { runs, loans: upsertById(state.loans, editUntrackedLoan(loan, details, time)) };
     }
 

@@ -16,7 +16,7 @@ import { AppError } from '../errors';
 import { describeAlert } from '../i18n/describe/alerts';
 import type { Formatter } from '../i18n/formatter';
 import { createId } from '../ids';
-import { selectCurrentLoans, selectPlanInputs } from './selectors';
+import { selectCurrentLoans, selectPlanInputs, selectTrackedFrom } from './selectors';
 import type { AppStore } from './store';
 
 /**
@@ -31,8 +31,9 @@ export function runOptimization(store: AppStore, formatter: Formatter): Promise<
     if (block) throw new AppError('runBlocked', block.code);
 
     const openingLedger = refundPendingSpends(state.ledger, timestamp);
-    if (getCreditBalance(openingLedger) < RUN_COST)
+    if (getCreditBalance(openingLedger) < RUN_COST) {
       throw new AppError('noCredits', `a run costs ${RUN_COST}`);
+    }
 
     const runId = createId();
     const chargedLedger = appendPendingSpend(openingLedger, runId, timestamp);
@@ -66,13 +67,14 @@ export function chooseStrategy(store: AppStore, runId: string, strategy: Strateg
 export function lockRun(store: AppStore, runId: string): Promise<void> {
   return store.update((state) => {
     const run = getById(state.runs, runId);
-    if (haveLoansChanged(run, selectCurrentLoans(state)))
+    if (haveLoansChanged(run, selectCurrentLoans(state))) {
       throw new AppError('loansChanged', `runId "${runId}"`);
+    }
     return {
       runs: markRunLocked(state.runs, runId),
       settings: {
         ...state.settings,
-        trackedFrom: state.settings.trackedFrom ?? run.inputsSnapshot.today,
+        trackedFrom: selectTrackedFrom(state) ?? run.inputsSnapshot.today,
       },
     };
   });

@@ -34,8 +34,15 @@ const getPlanInputs = memoizeOne(
   }),
 );
 
-export function selectTrackedLoans({ loans, entries, settings, today }: AppState): TrackedLoan[] {
-  return getTrackedLoans(loans, entries, settings.trackedFrom, today);
+/** The runs stand in for the stored date if the settings were lost. */
+export function selectTrackedFrom({ settings, runs }: AppState): Day | null {
+  return (
+    settings.trackedFrom ?? runs.find((run) => run.status !== 'draft')?.inputsSnapshot.today ?? null
+  );
+}
+
+export function selectTrackedLoans(state: AppState): TrackedLoan[] {
+  return getTrackedLoans(state.loans, state.entries, selectTrackedFrom(state), state.today);
 }
 
 /** Returns the loans as of today: tracked balances and counted-down terms. */

@@ -66,10 +66,13 @@ export function assertWithinLimits({
   scenarios = [],
   entries = [],
 }: Partial<AppData>): void {
-  if (loans.length > MAX_LOAN_COUNT)
+  if (loans.length > MAX_LOAN_COUNT) {
     throw new AppError('loanLimit', `loans.length is ${loans.length}`);
-  if (scenarios.length > MAX_SCENARIO_COUNT)
+  }
+  if (scenarios.length > MAX_SCENARIO_COUNT) {
     throw new AppError('scenarioLimit', `scenarios.length is ${scenarios.length}`);
-  if (entries.length > MAX_ENTRY_COUNT)
+  }
+  if (entries.length > MAX_ENTRY_COUNT) {
     throw new AppError('entryLimit', `entries.length is ${entries.length}`);
+  }
 }

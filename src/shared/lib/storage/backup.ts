@@ -25,8 +25,15 @@ export function assertBackupSize(byteCount: number): void {
   }
 }
 
-export function serializeBackup(data: AppData, exportedAt: string): string {
-  const encode = <Name extends keyof UserData>(name: Name): [Name, unknown] => [
+/** Entries outlive their loans only when the stored loans were unreadable. */
+function removeOrphanEntries({ loans, entries }: UserData): UserData['entries'] {
+  const loanIds = new Set(loans.map((loan) => loan.id));
+  return entries.filter((entry) => loanIds.has(entry.loanId));
+}
+
+export function serializeBackup(source: AppData, exportedAt: string): string {
+  const data: AppData = { ...source, entries: removeOrphanEntries(source) };
+  const encodeByName = <Name extends keyof UserData>(name: Name): [Name, unknown] => [
     name,
     encodeCollection(COLLECTIONS[name], data[name]),
   ];
@@ -34,7 +41,7 @@ export function serializeBackup(data: AppData, exportedAt: string): string {
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
     exportedAt,
-    ...Object.fromEntries(USER_COLLECTION_NAMES.map(encode)),
+    ...Object.fromEntries(USER_COLLECTION_NAMES.map(encodeByName)),
   });
   assertBackupSize(new TextEncoder().encode(text).length);
   return text;
@@ -43,28 +50,34 @@ export function serializeBackup(data: AppData, exportedAt: string): string {
 /** Validates the whole file, and throws an AppError that names the cause. */
 export function parseBackup(text: string): UserData {
   const json = parseJson(text.trim());
-  if (json === undefined && text.includes(BACKUP_FORMAT))
+  if (json === undefined && text.includes(BACKUP_FORMAT)) {
     throw new AppError('backupTruncated', 'malformed JSON');
+  }
 
   const { data: backup } = backupSchema.safeParse(json);
   if (!backup) throw new AppError('backupForeign', `format is not "${BACKUP_FORMAT}"`);
-  if (backup.version > BACKUP_VERSION)
+  if (backup.version > BACKUP_VERSION) {
     throw new AppError('backupNewer', `version is ${backup.version}`);
+  }
 
-  const decode = <Name extends keyof UserData>(name: Name): AppData[Name] => {
+  const decodeByName = <Name extends keyof UserData>(name: Name): AppData[Name] => {
     const result = decodeCollection(COLLECTIONS[name], backup[name]);
     if (result.status === 'newer') throw new AppError('backupNewer', `collection "${name}"`);
-    if (result.status === 'unreadable')
+    if (result.status === 'unreadable') {
       throw new AppError('backupInvalid', [name, ...result.path].join('.'));
+    }
     return result.data;
   };
   const data = {
-    loans: decode('loans'),
-    settings: decode('settings'),
-    scenarios: decode('scenarios'),
-    runs: decode('runs'),
-    entries: decode('entries'),
+    loans: decodeByName('loans'),
+    settings: decodeByName('settings'),
+    scenarios: decodeByName('scenarios'),
+    runs: decodeByName('runs'),
+    entries: decodeByName('entries'),
   };
   assertWithinLimits(data);
+  if (removeOrphanEntries(data).length < data.entries.length) {
+    throw new AppError('backupInvalid', 'entries.loanId');
+  }
   return data;
 }

@@ -9,7 +9,7 @@ export interface Collection<Data> {
 const envelopeSchema = z.object({ version: z.int().min(1), data: z.unknown().optional() });
 type Envelope = z.infer<typeof envelopeSchema>;
 
-export type DecodeResult<Data> =
+type DecodeResult<Data> =
   | { status: 'ok'; data: Data }
   | { status: 'newer' }
   | { status: 'unreadable'; path: PropertyKey[] };

@@ -18,7 +18,7 @@ export interface Database {
   erase(names: readonly CollectionName[]): Promise<void>;
 }
 
-export function getStorageKey(name: CollectionName): string {
+function getStorageKey(name: CollectionName): string {
   return `downslope/${name}`;
 }
 
@@ -26,10 +26,7 @@ function getRecoveryPrefix(name: CollectionName): string {
   return `downslope/recovered/${name}/`;
 }
 
-export function serializeCollection<Name extends CollectionName>(
-  name: Name,
-  data: AppData[Name],
-): string {
+function serializeCollection<Name extends CollectionName>(name: Name, data: AppData[Name]): string {
   return JSON.stringify(encodeCollection(COLLECTIONS[name], data));
 }
 

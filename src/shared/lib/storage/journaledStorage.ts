@@ -9,7 +9,7 @@ const writeBatchSchema = z.record(z.string(), z.string().nullable());
 /** New values by key. Null removes the key. */
 export type WriteBatch = z.infer<typeof writeBatchSchema>;
 
-export interface JournaledStorage {
+interface JournaledStorage {
   getItem(key: string): Promise<string | null>;
   getAllKeys(): Promise<readonly string[]>;
   /** Applies all of `batch` or, if it rejects, none of it. */

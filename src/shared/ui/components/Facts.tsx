@@ -14,11 +14,16 @@ interface Fact {
 interface FactGridProps {
   facts: readonly Fact[];
   size?: 'label' | 'strong';
+  columnCount?: number;
 }
 
 /** Label-over-value columns. One that does not fit moves to the next line whole. */
-export function FactGrid({ facts, size = 'strong' }: FactGridProps): ReactNode {
-  const minWidth = facts.length === 3 ? '20%' : '45%';
+export function FactGrid({
+  facts,
+  size = 'strong',
+  columnCount = facts.length,
+}: FactGridProps): ReactNode {
+  const minWidth = columnCount > 2 ? '20%' : '45%';
   return (
     <View style={styles.grid}>
       {facts.map(({ label, value, note }) => (

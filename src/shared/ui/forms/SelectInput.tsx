@@ -37,8 +37,9 @@ export function SelectInput<Value extends string>({
     </Picker>
   );
 
-  if (!IS_WHEEL)
+  if (!IS_WHEEL) {
     return <View style={[inputStyles.box, hasError && inputStyles.invalid]}>{picker}</View>;
+  }
   return (
     <>
       <PickerButton

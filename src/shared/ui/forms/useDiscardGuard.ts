@@ -12,11 +12,11 @@ import { useConfirm } from '../overlays/ConfirmProvider';
 export function useDiscardGuard(isDirty: boolean): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const isExitApproved = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    isExitApproved.current ||= await confirm(createDiscardQuestion(t));
+    isExitApproved.current ||= await requestConfirmation(createDiscardQuestion(t));
     if (isExitApproved.current) navigation.dispatch(data.action);
   });
 

@@ -17,14 +17,14 @@ interface Props {
 const ConfirmContext = createContext<Confirm | null>(null);
 
 export function useConfirm(): Confirm {
-  const confirm = use(ConfirmContext);
-  if (!confirm) throw new Error('useConfirm requires a ConfirmProvider');
-  return confirm;
+  const requestConfirmation = use(ConfirmContext);
+  if (!requestConfirmation) throw new Error('useConfirm requires a ConfirmProvider');
+  return requestConfirmation;
 }
 
 export function ConfirmProvider({ children }: Props): ReactNode {
   const [pending, setPending] = useState<PendingQuestion | null>(null);
-  const confirm = useCallback<Confirm>((question) => {
+  const requestConfirmation = useCallback<Confirm>((question) => {
     Keyboard.dismiss();
     return new Promise((resolve) => setPending({ question, resolve }));
   }, []);
@@ -36,7 +36,7 @@ export function ConfirmProvider({ children }: Props): ReactNode {
   }
 
   return (
-    <ConfirmContext value={confirm}>
+    <ConfirmContext value={requestConfirmation}>
       {children}
       {pending && <ConfirmDialog {...pending.question} onAnswer={handleAnswer} />}
     </ConfirmContext>

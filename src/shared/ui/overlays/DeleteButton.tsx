@@ -17,10 +17,18 @@ interface Props {
 /** A header action that asks before it calls `onDelete`. */
 export function DeleteButton({ label, title, message, onDelete }: Props): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const deleteAction = useAsyncAction(async () => {
-    if (await confirm({ title, message, confirmLabel: t('common.delete'), isDestructive: true }))
+    if (
+      await requestConfirmation({
+        title,
+        message,
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      })
+    ) {
       await onDelete();
+    }
   });
   return <IconButton icon={Trash} label={label} onPress={deleteAction.start} />;
 }

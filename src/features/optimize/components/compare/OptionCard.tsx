@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Day } from '@/shared/domain/calendar/calendar';
 import type { ComparisonOption } from '@/shared/domain/figures/comparison';
@@ -8,12 +8,13 @@ import type { Strategy } from '@/shared/domain/plans/plan';
 import { describeSaving } from '@/shared/lib/i18n/describe/plan';
 import { useFormatter } from '@/shared/lib/i18n/FormatterContext';
 import { Swatch } from '@/shared/ui/charts/StackedBar';
+import { AppText } from '@/shared/ui/components/AppText';
 import { Badge } from '@/shared/ui/components/Badge';
 import { Button } from '@/shared/ui/components/Button';
 import { Card } from '@/shared/ui/components/Card';
 import { FactGrid } from '@/shared/ui/components/Facts';
 import { ListRow } from '@/shared/ui/components/ListRow';
-import { colors } from '@/shared/ui/theme';
+import { colors, getSavingTone, spacing, tones } from '@/shared/ui/theme';
 
 interface Props {
   option: ComparisonOption;
@@ -23,10 +24,13 @@ interface Props {
   onChoose: ((strategy: Strategy) => void) | null;
 }
 
+const SINGLE_LINE_WIDTH = 375;
+
 export function OptionCard({ option, color, isChosen, onChoose }: Props): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { key, totalInterest, saving } = option;
+  const { width, fontScale } = useWindowDimensions();
   const name = t(`plan.strategies.${key}`);
   const formatPayoff = (date: Day | null): string =>
     date === null ? t('common.never') : formatter.formatMonth(date);
@@ -40,7 +44,7 @@ export function OptionCard({ option, color, isChosen, onChoose }: Props): ReactN
   );
 
   return (
-    <Card style={isChosen && styles.chosen}>
+    <Card style={[styles.card, isChosen && styles.chosen]}>
       <ListRow
         leading={<Swatch color={color} />}
         title={name}
@@ -50,22 +54,29 @@ export function OptionCard({ option, color, isChosen, onChoose }: Props): ReactN
         }
       />
       <FactGrid
+        size="label"
+        columnCount={width / fontScale >= SINGLE_LINE_WIDTH ? 4 : 2}
         facts={[
-          { label: t('plan.monthlyPayment'), value: formatter.formatMoney(option.payment) },
+          { label: t('plan.schedule.payment'), value: formatter.formatMoney(option.payment) },
           { label: t('plan.firstPayoff'), value: formatPayoff(option.firstPayoffDate) },
+          { label: t('plan.debtFree'), value: formatPayoff(option.debtFreeDate) },
           {
-            label: t('plan.totalInterest'),
+            label: t('plan.schedule.interest'),
             value:
               totalInterest === null ? t('common.noEnd') : formatter.formatMoney(totalInterest),
-            note: saving === null ? null : describeSaving(saving, formatter),
           },
-          { label: t('plan.debtFree'), value: formatPayoff(option.debtFreeDate) },
         ]}
       />
+      {saving !== null && (
+        <AppText variant="label" color={tones[getSavingTone(saving)].text}>
+          {describeSaving(saving, formatter)}
+        </AppText>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { gap: spacing.sm, padding: spacing.md },
   chosen: { borderColor: colors.navy, backgroundColor: colors.tintMid },
 });

@@ -56,11 +56,12 @@ export function StepsView({ run, figures: { steps } }: ResultProps): ReactNode {
   );
 
   function renderItem({ item, index }: { item: ListItem; index: number }): ReactElement {
-    if (item.type === 'step')
+    if (item.type === 'step') {
       return (
         <StepCard step={item.step} isFirst={index === 0} isLast={index === steps.length - 1} />
       );
-    if (item.type === 'controls')
+    }
+    if (item.type === 'controls') {
       return (
         <ScheduleControls
           run={run}
@@ -69,6 +70,7 @@ export function StepsView({ run, figures: { steps } }: ResultProps): ReactNode {
           onLoanChange={setLoanId}
         />
       );
+    }
     return <ScheduleLine {...item} widths={widths} />;
   }
 

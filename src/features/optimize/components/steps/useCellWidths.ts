@@ -30,8 +30,9 @@ export function useCellWidths(years: readonly ScheduleYear[]): CellWidths {
       Math.max(HEADING_LENGTH, formatAmount(largestAmount).length) * CHARACTER_WIDTH * fontScale
     );
   });
-  if (sumBy(neededWidths, (neededWidth) => neededWidth) <= availableWidth)
+  if (sumBy(neededWidths, (neededWidth) => neededWidth) <= availableWidth) {
     return { label, figures: neededWidths };
+  }
 
   const cellsPerLine = Math.max(...neededWidths) * 2 <= availableWidth ? 2 : 1;
   return { label, figures: neededWidths.map(() => availableWidth / (cellsPerLine + 0.5)) };

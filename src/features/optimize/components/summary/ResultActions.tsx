@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { findCheaperMethod } from '@/shared/domain/figures/comparison';
 import { findActiveRun, haveLoansChanged } from '@/shared/domain/runs/runLifecycle';
 import { useAsyncAction } from '@/shared/lib/hooks/useAsyncAction';
 import { useFormatter } from '@/shared/lib/i18n/FormatterContext';
@@ -22,11 +23,13 @@ import type { ResultProps } from '../../resultProps';
 export function ResultActions({ run }: Pick<ResultProps, 'run'>): ReactNode {
   const { t } = useTranslation();
   const store = useAppStore();
-  const confirm = useConfirm();
-  const { formatDay } = useFormatter();
+  const requestConfirmation = useConfirm();
+  const { formatDay, formatMoney } = useFormatter();
   const currentLoans = useAppState(selectCurrentLoans);
   const isLocked = run.status === 'locked';
   const isOutdated = !isLocked && haveLoansChanged(run, currentLoans);
+
+  const cheaperMethod = run.status === 'draft' && !isOutdated ? findCheaperMethod(run) : null;
 
   const lockAction = useAsyncAction(async () => {
     const question = {
@@ -34,13 +37,21 @@ export function ResultActions({ run }: Pick<ResultProps, 'run'>): ReactNode {
       message: t('optimize.result.replaceMessage'),
       confirmLabel: t('optimize.result.lock'),
     };
-    if (findActiveRun(store.getState().runs) && !(await confirm(question))) return;
+    if (findActiveRun(store.getState().runs) && !(await requestConfirmation(question))) return;
     await lockRun(store, run.id);
     router.navigate('/progress');
   });
 
   return (
     <Card style={styles.tray}>
+      {cheaperMethod && (
+        <Caption align="center">
+          {t('optimize.result.cheaperMethod', {
+            strategy: t(`plan.strategies.${cheaperMethod.strategy}`),
+            amount: formatMoney(cheaperMethod.saving),
+          })}
+        </Caption>
+      )}
       {isLocked && (
         <Button
           label={t('optimize.result.viewProgress')}

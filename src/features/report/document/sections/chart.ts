@@ -14,7 +14,7 @@ const PLOT = { top: 18, right: 22, bottom: CHART_HEIGHT - 18, left: 36 };
 const MAX_MONTH_TICKS = 9;
 const LEGEND_ITEM_WIDTH = 80;
 
-function interpolate(
+function scaleValue(
   value: number,
   [min, max]: [number, number],
   start: number,
@@ -42,8 +42,8 @@ export function createChartSection({ run, figures, formatter, width }: ReportCon
   );
   const plotRight = width - PLOT.right;
   const toX = (monthIndex: number): number =>
-    interpolate(monthIndex, domain.x, PLOT.left, plotRight);
-  const toY = (amount: number): number => interpolate(amount, domain.y, PLOT.bottom, PLOT.top);
+    scaleValue(monthIndex, domain.x, PLOT.left, plotRight);
+  const toY = (amount: number): number => scaleValue(amount, domain.y, PLOT.bottom, PLOT.top);
 
   const grid = amountTicks.map(
     (

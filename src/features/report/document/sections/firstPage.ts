@@ -32,8 +32,9 @@ function createSplitTable(
   });
   const rows = figures.split.slice(0, lineCount).map((line) => createRow(line.loan.name, [line]));
   const otherLines = figures.split.slice(lineCount);
-  if (otherLines.length > 0)
+  if (otherLines.length > 0) {
     rows.push(createRow(t('report.summary.otherLoans', { count: otherLines.length }), otherLines));
+  }
   return createTable(
     t('plan.split', { month: formatter.formatMonth(figures.firstMonthIndex) }),
     [
@@ -62,8 +63,9 @@ function fitSplit(
   while (
     lineCount > 0 &&
     measureSection(createSplitTable(context, lineCount), context.width) > maxHeight
-  )
+  ) {
     lineCount -= 1;
+  }
   return [
     createSplitTable(context, lineCount),
     { ...fullTable, title: t('report.summary.fullSplit') },
@@ -81,8 +83,9 @@ function fitWarnings(
     return createNote(message, width, `${title}.`);
   });
   const section = { title: t('plan.warnings'), blocks: notes };
-  if (notes.length === 0)
+  if (notes.length === 0) {
     return [{ ...section, blocks: [createParagraph(t('report.summary.noWarnings'), width)] }];
+  }
 
   const noteCount = countFittingBlocks(notes, maxHeight - measureHeading(section, width));
   if (noteCount === notes.length) return [section];

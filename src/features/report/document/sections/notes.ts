@@ -26,8 +26,9 @@ export function createAssumptionsSection({
     t('report.assumptions.rates'),
     t('report.assumptions.baseline'),
   ];
-  if (run.warnings.some(({ code }) => code === 'balance_grows'))
+  if (run.warnings.some(({ code }) => code === 'balance_grows')) {
     assumptions.push(t('plan.unpaidInterest'));
+  }
   if (run.refinance || scenarios.length > 0) assumptions.push(t('refinance.breakEvenHint'));
 
   const blocks = [

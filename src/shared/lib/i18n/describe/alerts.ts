@@ -10,7 +10,7 @@ import {
 import { formatDuration, type Formatter } from '../formatter';
 import { t } from '../index';
 
-export interface AlertText {
+interface AlertText {
   severity: Severity;
   title: string;
   message: string;

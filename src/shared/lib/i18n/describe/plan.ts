@@ -97,8 +97,9 @@ export function describeStepPeriod(
   { kind, firstMonthIndex, lastMonthIndex }: Step,
   { formatMonth, formatMonthName }: Formatter,
 ): string {
-  if (kind === 'lead_in')
+  if (kind === 'lead_in') {
     return t('plan.leadIn', { month: formatMonthName(firstMonthIndex, 'long') });
+  }
   const first = formatMonth(firstMonthIndex);
   if (kind !== 'regular') return joinDetails([first, t(`plan.steps.${kind}`)]);
   return firstMonthIndex === lastMonthIndex

@@ -7,6 +7,11 @@ export function describeRuleOutcome(
   outcome: RuleOutcome,
   { formatMoney, formatMonth, formatPercent }: Formatter,
 ): { rule: string; result: string } {
+  const describeMonthTotal = (total: number | null): string =>
+    total === null
+      ? t('plan.rules.monthUnused')
+      : t('plan.rules.monthTotal', { total: formatMoney(total) });
+
   switch (outcome.kind) {
     case 'minimums':
       return { rule: t('plan.rules.minimums'), result: t('plan.rules.minimumsResult') };
@@ -68,12 +73,12 @@ export function describeRuleOutcome(
           amount: formatMoney(outcome.amount),
           month: formatMonth(outcome.monthIndex),
         }),
-        result: t('plan.rules.monthTotal', { total: formatMoney(outcome.total) }),
+        result: describeMonthTotal(outcome.total),
       };
     case 'lean':
       return {
         rule: t('plan.rules.lean', { month: formatMonth(outcome.monthIndex) }),
-        result: t('plan.rules.monthTotal', { total: formatMoney(outcome.total) }),
+        result: describeMonthTotal(outcome.total),
       };
   }
 }

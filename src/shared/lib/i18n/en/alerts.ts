@@ -1,5 +1,4 @@
 export const alerts = {
-  severity: { block: 'Blocked', warn: 'Warning', info: 'Note' },
   titles: {
     no_loans: 'No loan to plan',
     cap_required: 'A monthly cap is needed',

@@ -1,7 +1,6 @@
 export const optimize = {
   inputs: {
     title: 'What goes in',
-    loans: 'Loans',
     payingToday: 'Paying today',
     otherRules: 'Other rules',
     notSet: 'Not set',
@@ -30,13 +29,12 @@ export const optimize = {
   result: {
     title: 'Your plan',
     views: { summary: 'Summary', steps: 'Steps', compare: 'Compare' },
-    split: 'How it splits',
     splitSummary:
       '{{total}} split across {{loans}}. The largest share, {{amount}}, goes to {{name}}.',
-    share: '{{percent}} of the payment',
     paymentChange: 'Today {{previous}}, new payment {{payment}}',
+    cheaperMethod:
+      '{{strategy}} has {{amount}} less interest. Switching under Compare is free until you lock.',
     lock: 'Lock plan',
-    locked: 'Plan locked',
     replaceTitle: 'Replace your locked plan?',
     replaceMessage:
       'The earlier plan is kept as superseded. Your balances and history stay as they are.',
@@ -54,16 +52,12 @@ export const optimize = {
     loanFilter: 'Loans in the schedule',
     allLoans: 'All loans',
     shareCsv: 'Share as CSV',
-    unpaidInterest:
-      'Interest that a payment does not cover joins the balance and is paid first later.',
   },
   compare: {
-    title: 'Side by side',
     freeHint: 'All from the same credit. Switching is free until you lock.',
     lockedHint: 'This run has been locked, so its choice is fixed.',
     chosen: 'Chosen',
     choose: 'Choose',
-    switched: 'This run now uses {{strategy}}',
     needsCap: 'Needs a monthly cap.',
     doesNotFit: 'Does not clear the loans within this budget.',
     feesNote:

@@ -119,6 +119,7 @@ export const plan = {
     missed: 'Missed: cleared in {{month}}',
     one_off: 'One-off extra of {{amount}} in {{month}}',
     lean: 'Lean month in {{month}}',
+    monthUnused: 'Not used: it applies only within the months of a faster-payoff plan',
     monthTotal: '{{total}} is paid that month',
   },
 } as const;

@@ -40,7 +40,6 @@ export const progress = {
       'They total {{amount}}, each dated on its due date. Log them only if you made them.',
   },
   refinance: {
-    title: 'This plan uses {{name}}',
     message: 'Until you take it, the old loans’ payments are still owed and are listed here.',
     take: 'I took this refinance',
     confirmTitle: 'Close the old loans?',
@@ -49,7 +48,6 @@ export const progress = {
     confirm: 'Close them',
   },
   loans: 'Loan by loan',
-  loanDetail: '{{balance}} left',
   planEnds: 'Plan ends {{month}}',
   endsOn: 'Ends {{date}}',
   viewPlan: 'View the plan',

@@ -6,7 +6,6 @@ export const refinance = {
     message: 'Enter its amount, rate, term and fees to see what it costs in all. It is free.',
     noLoans: 'Add a loan first, then test offers against it for free.',
   },
-  saved: 'Saved scenarios',
   comparing: 'Replacing {{names}}',
   keep: 'Keep the loans',
   missingLoan: 'A loan in this scenario is gone. Edit or delete it.',
@@ -18,7 +17,6 @@ export const refinance = {
   form: {
     loans: 'Loans to replace',
     chooseLoan: 'Tick at least one loan.',
-    offer: 'The offer',
     amount: 'New loan amount',
     term: 'Term in months',
     fees: 'Fees',

@@ -12,6 +12,10 @@ import { createLocalRateSource } from './localRateSource';
 const billing = createLocalBilling(AsyncStorage);
 const rateSource = createLocalRateSource();
 
+// Taking a browser offline stands in for airplane mode.
+globalThis.addEventListener?.('offline', () => billing.setMode('unreachable'));
+globalThis.addEventListener?.('online', () => billing.setMode('succeed'));
+
 const services: Services = {
   billing,
   rateSource,

@@ -30,10 +30,7 @@ export function createLocalBilling(storage: KeyValueStorage): LocalBilling {
   let mode: BillingMode = 'succeed';
 
   async function connectToStore(): Promise<void> {
-    // A real store is unreachable in airplane mode, so this one follows the browser's offline state.
-    if (mode === 'unreachable' || globalThis.navigator?.onLine === false) {
-      throw new Error('Local store is unreachable');
-    }
+    if (mode === 'unreachable') throw new Error('Local store is unreachable');
     if (mode === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_DELAY_MS));
   }
 

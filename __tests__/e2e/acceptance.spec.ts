@@ -149,9 +149,11 @@ test('10: sharing opens the print dialog under the file name', async ({ app, pag
   );
 });
 
-test('11: everything but purchasing works offline', async ({ app, context }) => {
+test('11: everything but purchasing works offline', async ({ app, page, context }) => {
   await app.launch({ data: addCredits(changeSettings(EMPTY_DATA, { monthlyCap: 500 }), 1) });
   await context.setOffline(true);
+  // A machine without a network is offline already, so the browser would not fire this itself.
+  await page.evaluate(() => window.dispatchEvent(new Event('offline')));
   await app.addLoan(LOAN_A_FIELDS);
   await app.pressButton(/^A Personal/);
   await app.fillFields({ Balance: '4000' });

@@ -30,7 +30,10 @@ test('a what-if is compared with the saved budget and not stored', async ({ app 
 
 test('the slider sets the cap', async ({ app, page }) => {
   await app.launch(BUDGET);
-  const { x, y, width, height } = await page.getByRole('slider').boundingBox();
+  const getSliderBox = () => page.getByRole('slider').boundingBox();
+  // The slider takes its width from a layout event.
+  await expect.poll(async () => (await getSliderBox()).width).toBeGreaterThan(300);
+  const { x, y, width, height } = await getSliderBox();
   await page.mouse.move(x + width / 2, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(x + width, y + height / 2, { steps: 4 });

@@ -49,6 +49,7 @@ for (const name of ['thirty-loans', 'many-warnings']) {
 
 test('every amount on the result screen is in the PDF', async ({ app, page }) => {
   await app.launch({ data: addDraftRun(FAMILY), path: '/optimize/run-1' });
+  await app.getButton('Export PDF').waitFor();
   const screenAmounts = (await page.getByRole('main').innerText()).match(/\$[\d,]+\.\d\d/g);
   await app.pressButton('Export PDF');
   const pdfText = (await readPdfPages(await copyPreview(page))).join(' ');

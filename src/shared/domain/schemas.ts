@@ -9,4 +9,4 @@ export const aprSchema = z.number().min(0).max(MAX_APR_PCT);
 export const termSchema = z.int().min(1).max(MAX_TERM_MONTHS);
 export const daySchema = z.iso.date();
 export const monthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
-export const timestampSchema = z.iso.datetime();
+export const timestampSchema = z.iso.datetime({ offset: true });

@@ -1,4 +1,5 @@
 import { toMonth } from '@/shared/domain/calendar/calendar';
+import { buildAsTodayCurve } from '@/shared/domain/figures/balanceCurves';
 import { buildComparison, findCheaperMethod } from '@/shared/domain/figures/comparison';
 import { buildRunFigures } from '@/shared/domain/figures/runFigures';
 import { previewPlan } from '@/shared/domain/plans/computePlan';
@@ -68,6 +69,14 @@ describe('figures', () => {
     ];
     const run = buildRun(buildInputs({ loans, settings: { monthlyCap: 300, method: 'snowball' } }));
     expect(findCheaperMethod(run)).toEqual({ strategy: 'avalanche', saving: 150.86 });
+  });
+
+  test('a runaway baseline is cut off so that the plan stays readable', () => {
+    const loans = [buildLoan({ aprPct: 30, minPayment: 0 })];
+    const curve = buildAsTodayCurve(
+      buildRun(buildInputs({ loans, settings: { monthlyCap: 126 } })),
+    );
+    expect(curve.at(-1).y).toBeLessThan(12_000);
   });
 
   test('a payment that rises under lower monthly says why', () => {

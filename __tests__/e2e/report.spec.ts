@@ -57,6 +57,20 @@ test('every amount on the result screen is in the PDF', async ({ app, page }) =>
   expect(screenAmounts.filter((amount) => !pdfText.includes(amount))).toEqual([]);
 });
 
+test.describe('in French', () => {
+  test.use({ locale: 'fr-FR' });
+
+  test('twelve-digit figures leave room for the names', async ({ app, page }) => {
+    const loan = buildLoan({ name: 'W'.repeat(40), balance: 2e11, minPayment: 2e10 });
+    const data = addDraftRun(
+      buildData([loan, loan, loan, loan], { monthlyCap: 2e11, currency: 'CHF' }),
+    );
+    const reportPage = await openReportPage(app, page, { data, paper: 'A4' });
+    await reportPage.setViewportSize({ width: 686, height: 1000 });
+    expect(await reportPage.evaluate(findOverflows)).toEqual([]);
+  });
+});
+
 test('a table that continues repeats its header', async ({ app, page }) => {
   const pages = await readPdfPages(await openReportPage(app, page, getSample('fifty-years')));
   expect(pages.at(-1)).toContain(

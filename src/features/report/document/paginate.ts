@@ -24,7 +24,7 @@ export interface Section {
 
 export const TITLE = { fontSize: 11, lineHeight: 15, marginTop: 13, marginBottom: 4 };
 // A short table moves to the next page whole.
-const MIN_START_BLOCK_COUNT = 6;
+const MIN_START_HEIGHT = 110;
 
 export function measureBlocks(blocks: readonly Block[]): number {
   const groupHeaders = new Set(blocks.map((block) => block.groupHeader));
@@ -52,6 +52,13 @@ export function countFittingBlocks(blocks: readonly Block[], maxHeight: number):
   return overflowIndex === -1 ? blocks.length : overflowIndex;
 }
 
+/** Returns the blocks that fit, less one if a single block would be left for the next page. */
+function takePageBlocks(blocks: readonly Block[], maxHeight: number): Block[] {
+  const fittingCount = countFittingBlocks(blocks, maxHeight);
+  const blockCount = fittingCount === blocks.length - 1 ? fittingCount - 1 : fittingCount;
+  return blocks.slice(0, Math.max(1, blockCount));
+}
+
 function renderSection({ title, tableHeader, blocks }: Section): Html {
   const contents = blocks.map(({ content, groupHeader }, index) =>
     groupHeader && groupHeader !== blocks[index - 1]?.groupHeader
@@ -75,17 +82,15 @@ export function paginateSections(sections: readonly Section[], { width, height }
     while (rest.blocks.length > 0) {
       const availableHeight = freeHeight - measureHeading(rest, width);
       const startHeight =
-        rest.minStartHeight ?? measureBlocks(rest.blocks.slice(0, MIN_START_BLOCK_COUNT));
+        rest.minStartHeight ??
+        measureBlocks(rest.blocks.slice(0, countFittingBlocks(rest.blocks, MIN_START_HEIGHT) + 2));
       if (page.length > 0 && startHeight > availableHeight) {
         page = [];
         pages.push(page);
         freeHeight = height;
         continue;
       }
-      const blocks = rest.blocks.slice(
-        0,
-        Math.max(1, countFittingBlocks(rest.blocks, availableHeight)),
-      );
+      const blocks = takePageBlocks(rest.blocks, availableHeight);
       page.push(renderSection({ ...rest, blocks }));
       freeHeight = availableHeight - measureBlocks(blocks);
       rest = {

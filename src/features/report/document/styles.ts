@@ -1,6 +1,5 @@
 import { colors } from '@/shared/ui/theme/colors';
 
-import { CELL_PADDING, NOTE_SPACING, PARAGRAPH_MARGIN } from './blocks';
 import { TITLE } from './paginate';
 import {
   FOOTER_HEIGHT,
@@ -11,7 +10,9 @@ import {
   type PaperName,
   PREVIEW_GUTTER,
 } from './paper';
+import { NOTE_SPACING, PARAGRAPH_MARGIN } from './paragraphs';
 import { HEADLINE } from './sections/headline';
+import { CELL_PADDING } from './table';
 import { FONT_SIZE, LINE_HEIGHT } from './textMetrics';
 
 export interface EmbeddedFont {
@@ -52,7 +53,7 @@ h2 { font-size: ${TITLE.fontSize}pt; line-height: ${TITLE.lineHeight}pt; padding
 p { margin-top: ${PARAGRAPH_MARGIN}pt; }
 small { display: block; font-size: 7.5pt; font-weight: 400; color: ${colors.darkGrey}; }
 .note { margin-top: ${NOTE_SPACING.margin}pt; padding: ${NOTE_SPACING.padding}pt ${NOTE_SPACING.inset}pt; border-left: 2pt solid ${colors.navy}; background: ${colors.tintPale}; }
-.headline { display: flex; margin-top: ${HEADLINE.margin}pt; border: 0.75pt solid ${colors.navy}; }
+.headline { display: flex; margin-top: ${HEADLINE.margin}pt; border: solid ${colors.navy}; border-width: 0.75pt 0; }
 .headline > div { flex: 1 1 0; min-width: 0; padding: ${HEADLINE.padding}pt; }
 .headline > div + div { border-left: 0.75pt solid ${colors.outline}; }
 .headline > div:first-child { background: ${colors.tintMid}; }

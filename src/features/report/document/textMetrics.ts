@@ -2,30 +2,35 @@ export const FONT_SIZE = 8.5;
 export const LINE_HEIGHT = 12;
 
 // Upper bounds, in ems, for bold Manrope and the system fonts that stand in for it.
-const ASCII_WIDTH_CLASSES: [RegExp, number][] = [
-  [/[ .,:;'!|ijlI]/, 0.3],
+const WIDTH_CLASSES: [RegExp, number][] = [
+  [/[\s.,:;'’·!|ijlI]/, 0.3],
   [/[frt()-]/, 0.46],
   [/[mwMW@%]/, 1.02],
   [/[a-z0-9$]/, 0.63],
+  [/[!-~€£¥₹]/, 0.78],
 ];
-const ASCII_WIDTHS = Array.from(
-  { length: 128 },
-  (_, code) =>
-    ASCII_WIDTH_CLASSES.find(([pattern]) => pattern.test(String.fromCharCode(code)))?.[1] ?? 0.78,
-);
-const NON_ASCII_WIDTH = 1.1;
+const MAX_CHARACTER_WIDTH = 1.1;
+
+const widthCache: number[] = [];
+
+function getCharacterWidth(charCode: number): number {
+  widthCache[charCode] ??=
+    WIDTH_CLASSES.find(([pattern]) => pattern.test(String.fromCharCode(charCode)))?.[1] ??
+    MAX_CHARACTER_WIDTH;
+  return widthCache[charCode];
+}
 
 /** The report has no script to measure with, so it reserves space from this overestimate. */
 export function estimateWidth(text: string, fontSize = FONT_SIZE): number {
   let emWidth = 0;
   for (let index = 0; index < text.length; index += 1) {
-    emWidth += ASCII_WIDTHS[text.charCodeAt(index)] ?? NON_ASCII_WIDTH;
+    emWidth += getCharacterWidth(text.charCodeAt(index));
   }
   return emWidth * fontSize;
 }
 
 export function estimateLineCount(text: string, maxWidth: number, fontSize = FONT_SIZE): number {
-  if (text.length * NON_ASCII_WIDTH * fontSize <= maxWidth) return 1;
+  if (text.length * MAX_CHARACTER_WIDTH * fontSize <= maxWidth) return 1;
   let lineCount = 1;
   let lineWidth = 0;
   for (const word of text.split(' ')) {

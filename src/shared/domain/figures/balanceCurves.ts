@@ -12,6 +12,7 @@ import {
 import { getPlannedLoans, type RunResult } from '../runs/run';
 
 const MAX_CURVE_POINTS = 60;
+const MAX_GROWTH_RATIO = 2;
 
 /** Samples the total balance; x is a MonthIndex, starting in the month before the run. */
 function buildCurve(
@@ -31,9 +32,16 @@ export function buildPlanCurve(run: RunResult, plan: Plan): ChartPoint[] {
   return buildCurve(schedules, run, toMonthIndex(getDebtFreeDate(plan)));
 }
 
-/** A baseline that never ends is drawn for as long as the chosen plan. */
+/** A baseline that never ends stops with the chosen plan, or once it would dwarf the chart. */
 export function buildAsTodayCurve(run: RunResult): ChartPoint[] {
   const { loans, today } = run.inputsSnapshot;
   const endDate = run.asToday.debtFreeDate ?? getDebtFreeDate(run);
-  return buildCurve(buildAsTodaySchedules(run.asToday, loans, today), run, toMonthIndex(endDate));
+  const points = buildCurve(
+    buildAsTodaySchedules(run.asToday, loans, today),
+    run,
+    toMonthIndex(endDate),
+  );
+  const ceiling = sumBy(run.asToday.loans, (loan) => loan.balance) * MAX_GROWTH_RATIO;
+  const overflowIndex = points.findIndex(({ y }) => y > ceiling);
+  return overflowIndex === -1 ? points : points.slice(0, overflowIndex + 1);
 }

@@ -12,6 +12,7 @@ export interface CellWidths {
 }
 
 const CHARACTER_WIDTH = 6.7;
+const CELL_GAP = 6;
 const HEADING_LENGTH = 8;
 const LABEL_WIDTH = 34;
 const HORIZONTAL_PADDING = 2 * (spacing.lg + spacing.sm);
@@ -27,7 +28,8 @@ export function useCellWidths(years: readonly ScheduleYear[]): CellWidths {
       ...years.flatMap((year) => [year[column], year.rows[0]?.[column] ?? 0]),
     );
     return (
-      Math.max(HEADING_LENGTH, formatAmount(largestAmount).length) * CHARACTER_WIDTH * fontScale
+      Math.max(HEADING_LENGTH, formatAmount(largestAmount).length) * CHARACTER_WIDTH * fontScale +
+      CELL_GAP
     );
   });
   if (sumBy(neededWidths, (neededWidth) => neededWidth) <= availableWidth) {

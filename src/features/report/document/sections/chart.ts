@@ -4,9 +4,9 @@ import { t } from '@/shared/lib/i18n';
 import { describeBalanceChart } from '@/shared/lib/i18n/describe/plan';
 import { colors } from '@/shared/ui/theme/colors';
 
-import { createParagraph } from '../blocks';
 import { html } from '../html';
 import type { Section } from '../paginate';
+import { createParagraph } from '../paragraphs';
 import type { ReportContext } from '../reportData';
 
 const CHART_HEIGHT = 150;

@@ -5,9 +5,10 @@ import { getPlannedLoans } from '@/shared/domain/runs/run';
 import { t } from '@/shared/lib/i18n';
 import { describeAlert } from '@/shared/lib/i18n/describe/alerts';
 
-import { createNote, createParagraph, createTable, type TableRow } from '../blocks';
 import { countFittingBlocks, measureBlocks, measureHeading, type Section } from '../paginate';
+import { createNote, createParagraph } from '../paragraphs';
 import type { ReportContext } from '../reportData';
+import { createTable, type TableRow } from '../table';
 import { createHeadlineSection } from './headline';
 
 const MAX_WARNINGS_SHARE = 0.5;

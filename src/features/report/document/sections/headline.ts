@@ -11,9 +11,9 @@ import {
 import { describeScenario } from '@/shared/lib/i18n/describe/refinance';
 import { joinDetails } from '@/shared/lib/i18n/formatter';
 
-import { createNote, createParagraph } from '../blocks';
 import { html } from '../html';
 import type { Block, Section } from '../paginate';
+import { createNote, createParagraph } from '../paragraphs';
 import type { ReportContext } from '../reportData';
 import { estimateHeight, estimateWidth, LINE_HEIGHT } from '../textMetrics';
 

@@ -4,9 +4,9 @@ import { t } from '@/shared/lib/i18n';
 import { describePromo } from '@/shared/lib/i18n/describe/loan';
 import { joinDetails } from '@/shared/lib/i18n/formatter';
 
-import { createTable } from '../blocks';
 import type { Section } from '../paginate';
 import type { ReportContext } from '../reportData';
+import { createTable } from '../table';
 
 export function createLoansSection({ run, figures, formatter, width }: ReportContext): Section {
   const { formatMoney, formatPercent, formatDay } = formatter;

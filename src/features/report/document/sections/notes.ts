@@ -1,8 +1,8 @@
 import { t } from '@/shared/lib/i18n';
 import { describeRuleOutcome } from '@/shared/lib/i18n/describe/rules';
 
-import { createNote, createParagraph } from '../blocks';
 import { measureBlocks, type Section } from '../paginate';
+import { createNote, createParagraph } from '../paragraphs';
 import type { ReportContext } from '../reportData';
 
 export function createRulesSection({ figures, formatter, width }: ReportContext): Section {

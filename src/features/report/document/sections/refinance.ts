@@ -8,9 +8,10 @@ import {
   describeVerdict,
 } from '@/shared/lib/i18n/describe/refinance';
 
-import { createNote, createParagraph, createTable } from '../blocks';
 import { measureBlocks, type Section } from '../paginate';
+import { createNote, createParagraph } from '../paragraphs';
 import type { ReportContext, ReportScenario } from '../reportData';
+import { createTable } from '../table';
 
 function createScenarioSections(
   { run, formatter, width }: ReportContext,

@@ -8,9 +8,9 @@ import {
 import { t } from '@/shared/lib/i18n';
 import type { Formatter } from '@/shared/lib/i18n/formatter';
 
-import { createTable, type TableRow } from '../blocks';
 import type { Section } from '../paginate';
 import type { ReportContext } from '../reportData';
+import { createTable, type TableRow } from '../table';
 
 function toTableRow(label: string, amounts: ScheduleAmounts, { formatMoney }: Formatter): TableRow {
   return { label, figures: SCHEDULE_COLUMNS.map((column) => formatMoney(amounts[column])) };

@@ -7,9 +7,9 @@ import {
 } from '@/shared/lib/i18n/describe/plan';
 import { joinDetails } from '@/shared/lib/i18n/formatter';
 
-import { CELL_PADDING, createTable, type TableRow } from '../blocks';
 import type { Block, Section } from '../paginate';
 import type { ReportContext } from '../reportData';
+import { CELL_PADDING, createTable, type TableRow } from '../table';
 import { estimateWidth } from '../textMetrics';
 
 const MIN_PERIOD_WIDTH = 130;

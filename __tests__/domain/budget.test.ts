@@ -8,6 +8,7 @@ import {
 } from '@/shared/domain/budget/ruleConflicts';
 import { buildBudgetFit, evaluateWhatIf } from '@/shared/domain/budget/whatIf';
 import { toMonthIndex } from '@/shared/domain/calendar/calendar';
+import { previewPlan } from '@/shared/domain/plans/computePlan';
 
 import { buildInputs, buildLoan, buildRule, buildRun, LOAN_A, LOAN_B } from '../support/builders';
 
@@ -127,6 +128,18 @@ test.each([
   [{}, '2026-12', { kind: 'too_soon', earliestMonthIndex: toMonthIndex('2027-01') }],
 ])('"debt-free by" names the obstacle in %j', (settings, month, expected) => {
   expect(findDebtFreeCap(buildInputs({ settings }), toMonthIndex(month))).toEqual(expected);
+});
+
+test.each([
+  { aprPct: 120 },
+  { termMonths: 0 },
+  { dueDay: 32 },
+  { balance: -1 },
+  { minPayment: NaN },
+  { aprPct: null },
+])('a loan with %p is blocked as invalid', (fields) => {
+  const { blocks } = previewPlan(buildInputs({ loans: [buildLoan(fields)] }));
+  expect(blocks).toEqual([{ code: 'field_invalid', loanId: 'A', source: 'loan' }]);
 });
 
 test('past months drop away', () => {

@@ -26,10 +26,21 @@ function findClippedTexts() {
     .map((element) => element.textContent);
 }
 
+/** A browser has no system text size, so this scales the text. Tab bar labels keep their size. */
+function enlargeText(scale) {
+  for (const element of document.querySelectorAll('[dir="auto"]:not(a[role="tab"] *)')) {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    element.style.fontSize = `calc(${fontSize} * ${scale})`;
+    element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+  }
+}
+
 for (const state of SCREEN_STATES) {
   test(`${state.name} is accessible at 320 wide`, async ({ app, page }) => {
     await openScreenState(app, page, state);
     expect(await listViolations(page)).toEqual([]);
+    expect(await page.evaluate(findClippedTexts)).toEqual([]);
+    await page.evaluate(enlargeText, 1.5);
     expect(await page.evaluate(findClippedTexts)).toEqual([]);
   });
 }

@@ -2,6 +2,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { Day } from '@/shared/domain/calendar/calendar';
+import { MAX_DUE_DAY } from '@/shared/domain/limits';
 import { LOAN_TYPES, type LoanDetails, type LoanType } from '@/shared/domain/loans/loan';
 import { t } from '@/shared/lib/i18n';
 import type { Formatter } from '@/shared/lib/i18n/formatter';
@@ -25,7 +26,7 @@ export function createLoanFormSchema(formatter: Formatter): LoanFormSchema {
       termMonths: fields.term,
       minPayment: fields.money,
       currentPayment: fields.money,
-      dueDay: fields.createInteger(1, 31),
+      dueDay: fields.createInteger(1, MAX_DUE_DAY),
       startDate: fields.day,
       promoAprPct: allowBlank(fields.apr),
       promoEndsOn: z.string(),

@@ -6,6 +6,7 @@ import {
   amountSchema,
   aprSchema,
   daySchema,
+  dueDaySchema,
   idSchema,
   nameSchema,
   termSchema,
@@ -20,7 +21,7 @@ type Promo = z.infer<typeof promoSchema>;
 
 const interestTermsSchema = z.object({
   aprPct: aprSchema,
-  dueDay: z.int().min(1).max(31),
+  dueDay: dueDaySchema,
   promo: promoSchema.nullable(),
 });
 export type InterestTerms = z.infer<typeof interestTermsSchema>;

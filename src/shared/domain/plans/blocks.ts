@@ -8,18 +8,20 @@ import {
   getBudget,
   getLoanRule,
 } from '../budget/budget';
+import { isValidAmount, isValidApr, isValidDueDay, isValidTerm } from '../limits';
 import { calculateLevelPayment } from '../loans/amortization';
-import { isOpenLoan, type LoanSnapshot, loanSnapshotSchema } from '../loans/loan';
+import { isOpenLoan, type LoanSnapshot } from '../loans/loan';
 import { toCents } from '../money/money';
 import { hasMissingLoan, refinanceOfferSchema } from '../refinance/scenario';
 
-const loanFiguresSchema = loanSnapshotSchema.omit({
-  id: true,
-  revision: true,
-  name: true,
-  type: true,
-  startDate: true,
-});
+function hasValidFigures(loan: LoanSnapshot): boolean {
+  return (
+    [loan.balance, loan.currentPayment, loan.minPayment].every(isValidAmount) &&
+    [loan.aprPct, loan.promo?.aprPct ?? 0].every(isValidApr) &&
+    isValidTerm(loan.termMonths) &&
+    isValidDueDay(loan.dueDay)
+  );
+}
 
 function hasFloorAboveCap(loan: LoanSnapshot, settings: BudgetSettings): boolean {
   const { atLeast, atMost, isMinimumOnly } = getLoanRule(settings.loanRules, loan.id);
@@ -29,7 +31,7 @@ function hasFloorAboveCap(loan: LoanSnapshot, settings: BudgetSettings): boolean
 function findInvalidFields({ loans, settings, scenario }: PlanInputs): Block[] {
   const openLoans = loans.filter(isOpenLoan);
   const blocks = openLoans
-    .filter((loan) => !loanFiguresSchema.safeParse(loan).success)
+    .filter((loan) => !hasValidFigures(loan))
     .map((loan): Block => ({ code: 'field_invalid', loanId: loan.id, source: 'loan' }));
   if (
     !budgetSettingsSchema.safeParse(settings).success ||

@@ -29,7 +29,8 @@ export interface Account extends LoanOutcome {
   /** What the loan gets in step 2, unless it owes less. */
   scheduledCents: number;
   balanceCents: number;
-  interestCents: number;
+  /** The balance with this month's interest. */
+  owedCents: number;
   paymentCents: number;
   lastStretch: CentsStretch | null;
 }
@@ -47,7 +48,7 @@ export function openAccount(loan: PlanLoan): Account {
     monthlyRate: 0,
     scheduledCents: 0,
     balanceCents: loan.balanceCents,
-    interestCents: 0,
+    owedCents: 0,
     paymentCents: 0,
     lastStretch: null,
   };
@@ -57,11 +58,9 @@ export function openAccount(loan: PlanLoan): Account {
 export function assignRegularPayments(accounts: Account[]): number {
   return accounts.reduce((totalCents, account) => {
     const { balanceCents, monthlyRate, scheduledCents } = account;
-    const interestCents = balanceCents * monthlyRate;
-    const owedCents = balanceCents + interestCents;
+    const owedCents = balanceCents + balanceCents * monthlyRate;
     const paymentCents = owedCents < scheduledCents ? Math.round(owedCents) : scheduledCents;
-    account.interestCents = interestCents;
-    account.balanceCents = owedCents;
+    account.owedCents = owedCents;
     account.paymentCents = paymentCents;
     return totalCents + paymentCents;
   }, 0);
@@ -75,7 +74,7 @@ export function assignTermLeftovers(
 ): number {
   let unspentCents = availableCents;
   for (const account of accounts.filter(({ loan }) => loan.lastTermMonth === month)) {
-    const leftoverCents = Math.round(account.balanceCents) - account.paymentCents;
+    const leftoverCents = Math.round(account.owedCents) - account.paymentCents;
     if (
       leftoverCents < account.paymentCents * FINAL_LEFTOVER_SHARE &&
       leftoverCents <= unspentCents
@@ -99,7 +98,7 @@ export function assignExtraPayments(
     const account = accounts[loanIndex];
     if (!account?.isOpen) continue;
     if (unspentCents <= 0) return;
-    const limitCents = Math.min(Math.round(account.balanceCents), account.loan.maximumCents);
+    const limitCents = Math.min(Math.round(account.owedCents), account.loan.maximumCents);
     const roomCents = Math.max(0, limitCents - account.paymentCents);
     const extraCents = Math.min(roomCents, Math.round(unspentCents * share));
     account.paymentCents += extraCents;
@@ -111,8 +110,8 @@ export function assignExtraPayments(
 export function applyPayments(accounts: Account[], month: number): boolean {
   let hasPayoff = false;
   accounts.forEach((account) => {
-    const { paymentCents, interestCents, lastStretch } = account;
-    const balanceCents = account.balanceCents - paymentCents;
+    const { paymentCents, balanceCents: openingCents, lastStretch } = account;
+    const balanceCents = account.owedCents - paymentCents;
     account.balanceCents = balanceCents;
     if (lastStretch?.paymentCents === paymentCents) {
       lastStretch.monthCount += 1;
@@ -124,12 +123,9 @@ export function applyPayments(accounts: Account[], month: number): boolean {
       account.payoffMonth = month;
       account.isOpen = false;
       hasPayoff = true;
-    } else if (
-      paymentCents < interestCents &&
-      paymentCents < Math.round(interestCents) &&
-      month !== LEAD_IN_MONTH
-    ) {
-      account.firstShortfall ??= { paymentCents, interestCents };
+    } else if (balanceCents > openingCents && month !== LEAD_IN_MONTH) {
+      const interestCents = Math.round(openingCents * account.monthlyRate);
+      if (paymentCents < interestCents) account.firstShortfall ??= { paymentCents, interestCents };
     }
   });
   return hasPayoff;

@@ -93,7 +93,9 @@ export function simulatePayments(
     const hasPayoff = applyPayments(dueAccounts, month);
 
     if (hasPayoff || month === LEAD_IN_MONTH) {
-      dueAccounts = accounts.filter((account) => account.isOpen);
+      dueAccounts = (month === LEAD_IN_MONTH ? accounts : dueAccounts).filter(
+        (account) => account.isOpen,
+      );
       if (dueAccounts.length === 0) break;
     }
 

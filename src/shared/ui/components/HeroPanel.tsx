@@ -27,7 +27,11 @@ export function HeroPanel({ label, figure, notes = [], badge, children }: Props)
           </AppText>
           {badge}
         </SpreadRow>
-        <AppText variant={figure.length > MAX_HERO_LENGTH ? 'pageTitle' : 'hero'} color="navy">
+        <AppText
+          variant={figure.length > MAX_HERO_LENGTH ? 'pageTitle' : 'hero'}
+          color="navy"
+          maxFontSizeMultiplier={1}
+        >
           {figure}
         </AppText>
         {notes.filter(Boolean).map((note) => (

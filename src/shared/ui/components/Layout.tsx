@@ -35,8 +35,8 @@ export function Divider(): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  wrap: { flexWrap: 'wrap', maxWidth: '100%' },
+  row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between', columnGap: spacing.md, rowGap: spacing.xs },
   divider: { height: 1, backgroundColor: colors.hairline },
 });

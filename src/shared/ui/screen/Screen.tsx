@@ -45,6 +45,7 @@ export function ScreenList<Item>({ header, ...listProps }: ScreenListProps<Item>
   return (
     <FlashList
       tabIndex={0}
+      drawDistance={250}
       contentContainerStyle={useContentPadding()}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={

@@ -34,7 +34,7 @@ export function SplitRow({ line, color }: Props): ReactNode {
       style={[styles.row, hasExtra && styles.rowWithExtra]}
     >
       <SpreadRow>
-        <Row gap="sm" style={styles.name}>
+        <Row gap="sm">
           <Swatch color={color} />
           <AppText variant="cardTitle">{loan.name}</AppText>
         </Row>
@@ -82,6 +82,5 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
   },
   rowWithExtra: { borderColor: colors.navyMuted, backgroundColor: colors.tintPale },
-  name: { maxWidth: '100%' },
   payment: { marginLeft: 'auto', justifyContent: 'flex-end' },
 });

@@ -91,7 +91,7 @@ test('names print as typed', async ({ app, page }) => {
     'A & B',
     '"Quoted" <img src=x>',
     'Кредит',
-    '住宅ローン',
+    'Στεγαστικό',
   ];
   const data = addDraftRun(
     buildData(

@@ -41,6 +41,12 @@ test('the slider sets the cap', async ({ app, page }) => {
   await expect(app.getField('Monthly cap')).toHaveValue('775');
 });
 
+test('lowering the cap under the buffer says why the what-if is gone', async ({ app }) => {
+  await app.launch({ ...BUDGET, data: changeSettings(TWO_LOANS, { bufferAmount: 100 }) });
+  await app.fillFields({ 'Monthly cap': '50' });
+  await app.expectText('The buffer must be less than the cap.');
+});
+
 test('an applied fix counts as an unsaved change', async ({ app }) => {
   await app.launch(BUDGET);
   await app.pressButton('Set the buffer to $51.00');

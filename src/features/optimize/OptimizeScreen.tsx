@@ -1,14 +1,17 @@
 import { router } from 'expo-router';
+import Target from 'lucide-react-native/icons/target';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { isOpenLoan } from '@/shared/domain/loans/loan';
 import { previewPlan } from '@/shared/domain/plans/computePlan';
 import { selectCreditBalance, selectPlanInputs } from '@/shared/lib/state/selectors';
 import { useAppState } from '@/shared/lib/state/StoreContext';
 import { AppText } from '@/shared/ui/components/AppText';
 import { Button } from '@/shared/ui/components/Button';
 import { Card } from '@/shared/ui/components/Card';
+import { EmptyState } from '@/shared/ui/components/EmptyState';
 import { SpreadRow } from '@/shared/ui/components/Layout';
 import { PagedItems } from '@/shared/ui/components/PagedItems';
 import { Footer } from '@/shared/ui/screen/Footer';
@@ -34,12 +37,24 @@ export function OptimizeScreen(): ReactNode {
     <Screen>
       <TabHeader title={t('common.tabs.optimize')} />
       <ScreenScroll>
-        {preview.plan ? (
-          <SameInputsNotice inputs={inputs} runs={runs} />
+        {inputs.loans.some(isOpenLoan) ? (
+          <>
+            {preview.plan ? (
+              <SameInputsNotice inputs={inputs} runs={runs} />
+            ) : (
+              <PreChecks alerts={preview.blocks} inputs={inputs} />
+            )}
+            <InputsCard inputs={inputs} />
+          </>
         ) : (
-          <PreChecks alerts={preview.blocks} inputs={inputs} />
+          <EmptyState
+            icon={Target}
+            title={t('alerts.titles.no_loans')}
+            message={t('alerts.no_loans')}
+            actionLabel={t('loan.add')}
+            onAction={() => router.navigate('/loans/new')}
+          />
         )}
-        <InputsCard inputs={inputs} />
         {preview.plan && <PreChecks alerts={preview.plan.warnings} inputs={inputs} />}
         {runs.length > 0 && (
           <Card title={t('optimize.pastRuns')}>

@@ -12,6 +12,8 @@ import { colors, sizes } from '@/shared/ui/theme';
 
 import type { BudgetSectionProps } from '../budgetForm';
 
+const DEPENDENT_FIELDS = ['bufferAmount' as const];
+
 /** Returns a range of round amounts, from half to two and a half times today's payments. */
 function getSliderRange(currentTotal: number): { min: number; max: number; step: number } {
   const baseAmount = Math.max(currentTotal, 200);
@@ -26,7 +28,11 @@ function getSliderRange(currentTotal: number): { min: number; max: number; step:
 export function CapField({ control, inputs }: BudgetSectionProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { field } = useController({ control, name: 'monthlyCap' });
+  const { field } = useController({
+    control,
+    name: 'monthlyCap',
+    rules: { deps: DEPENDENT_FIELDS },
+  });
   // Setting the native slider's value during a drag makes its thumb jump.
   const [dragStartValue, setDragStartValue] = useState<number | null>(null);
   const currentTotal = sumCurrentPayments(inputs.loans);
@@ -39,6 +45,7 @@ export function CapField({ control, inputs }: BudgetSectionProps): ReactNode {
       <NumberField
         control={control}
         name="monthlyCap"
+        deps={DEPENDENT_FIELDS}
         kind="money"
         label={t('budget.cap')}
         hint={t('budget.capHint', { amount: formatter.formatMoney(currentTotal) })}

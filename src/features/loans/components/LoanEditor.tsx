@@ -83,6 +83,7 @@ export function LoanEditor({ loan, isRefinanced }: Props): ReactNode {
       <NumberField
         control={control}
         name="minPayment"
+        deps={['currentPayment']}
         kind="money"
         label={t('loanEditor.minimum')}
         hint={t('loanEditor.minimumHint')}

@@ -22,8 +22,8 @@ export function PreChecks({ alerts, inputs }: Props): ReactNode {
   function getActions(alert: Block | Warning): NoticeAction[] {
     const linkBySource = {
       loan: {
-        label: t(alert.loanId ? 'optimize.checks.openLoan' : 'loan.add'),
-        href: `/loans/${alert.loanId ?? 'new'}`,
+        label: t('optimize.checks.openLoan'),
+        href: `/loans/${alert.loanId}`,
       },
       budget: { label: t('optimize.checks.openBudget'), href: '/budget' },
       scenario: {

@@ -38,7 +38,7 @@ export function ComparisonTable({ previews }: Props): ReactNode {
   const ownCashNote = describeOwnCash(firstPreview, formatter);
 
   const renderCells = (cells: readonly string[]): ReactNode => (
-    <View style={[styles.cells, { flexBasis: (cellWidth + spacing.xs) * cells.length }]}>
+    <View style={[styles.cells, { flexBasis: (cellWidth + spacing.sm) * cells.length }]}>
       {cells.map((cell, index) => (
         <AppText
           key={index}
@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.xs,
+    columnGap: spacing.sm,
   },
   cell: { flexGrow: 1 },
 });

@@ -72,6 +72,7 @@ export const OfferFields = memo(function OfferFields({ form, loans }: Props): Re
       <NumberField
         control={control}
         name="amount"
+        deps={['fees']}
         kind="money"
         label={t('refinance.form.amount')}
         onEdit={() => setIsAmountTyped(true)}

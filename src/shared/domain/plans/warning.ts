@@ -84,7 +84,6 @@ export const SEVERITY_BY_CODE: Record<(Block | Warning)['code'], Severity> = {
 /** Returns which of the user's inputs causes the alert. */
 export function getAlertSource(alert: Block | Warning): 'loan' | 'budget' | 'scenario' {
   if ('source' in alert) return alert.source;
-  if (alert.code === 'no_loans') return 'loan';
   return ['refinance_costs_more', 'likely_typo', 'cash_at_closing', 'cash_out'].includes(alert.code)
     ? 'scenario'
     : 'budget';

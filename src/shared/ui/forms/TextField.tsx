@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
+import { type FieldValues, type Path, useController } from 'react-hook-form';
 import { type InputModeOptions, StyleSheet, TextInput, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
@@ -7,6 +7,8 @@ import { colors, sizes } from '../theme';
 import { type BoundFieldProps, FieldFrame, inputStyles } from './FieldFrame';
 
 export interface TextFieldProps<Values extends FieldValues> extends BoundFieldProps<Values> {
+  /** Fields whose errors depend on this one, and are revalidated with it. */
+  deps?: Path<Values>[];
   placeholder?: string;
   prefix?: string;
   suffix?: string;
@@ -20,6 +22,7 @@ export function TextField<Values extends FieldValues>({
   name,
   label,
   hint,
+  deps,
   placeholder,
   prefix,
   suffix,
@@ -29,7 +32,7 @@ export function TextField<Values extends FieldValues>({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps } });
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>

@@ -1,7 +1,7 @@
 import { expect, test } from '../support/browser';
 import { buildLoan } from '../support/builders';
 import { copyPreview, openReportPage, readPdfPages, SAMPLE_REPORTS } from '../support/reports';
-import { addDraftRun, buildData, FAMILY } from '../support/samples';
+import { addDraftRun, addLockedRun, buildData, FAMILY } from '../support/samples';
 
 const getSample = (name) => SAMPLE_REPORTS.find((report) => report.name === name);
 
@@ -47,8 +47,8 @@ for (const name of ['thirty-loans', 'many-warnings']) {
   });
 }
 
-test('every amount on the result screen is in the PDF', async ({ app, page }) => {
-  await app.launch({ data: addDraftRun(FAMILY), path: '/optimize/run-1' });
+test('every amount on a locked plan’s screen is in the PDF', async ({ app, page }) => {
+  await app.launch({ data: addLockedRun(FAMILY), path: '/optimize/run-1' });
   await app.getButton('Export PDF').waitFor();
   const screenAmounts = (await page.getByRole('main').innerText()).match(/\$[\d,]+\.\d\d/g);
   await app.pressButton('Export PDF');

@@ -4,13 +4,14 @@ import { calculateLevelPayment } from '@/shared/domain/loans/amortization';
 import { createLoan, type EditTime } from '@/shared/domain/loans/editLoan';
 import type { LoanDetails } from '@/shared/domain/loans/loan';
 import { planInputsSchema } from '@/shared/domain/plans/plan';
-import { buildPlanSchedules, buildScheduleRows } from '@/shared/domain/plans/schedule';
+import { buildScheduleRows } from '@/shared/domain/plans/schedule';
 import { runTask } from '@/shared/domain/plans/task';
 import type { Entry } from '@/shared/domain/progress/entry';
 import { createScenario } from '@/shared/domain/refinance/preview';
 import type { RefinanceOffer } from '@/shared/domain/refinance/scenario';
 import { computeRun, createDraftRun } from '@/shared/domain/runs/computeRun';
-import { getPlannedLoans, type Run } from '@/shared/domain/runs/run';
+import type { Run } from '@/shared/domain/runs/run';
+import { buildRunSchedules } from '@/shared/domain/runs/runSchedules';
 import { createEmptyUserData, type UserData } from '@/shared/lib/storage/appData';
 
 export type SampleLoan = Pick<
@@ -62,7 +63,7 @@ export function createSampleRun(
 /** Locks `run` and logs each of its payments that falls due by `lastDay`. */
 export function followRun(data: UserData, run: Run, lastDay: string): UserData {
   const { today } = run.inputsSnapshot;
-  const entries = buildPlanSchedules(run, getPlannedLoans(run), today).flatMap((schedule) =>
+  const entries = buildRunSchedules(run).flatMap((schedule) =>
     buildScheduleRows([schedule]).map(({ monthIndex, payment, balance }): Entry => {
       const { id: loanId, dueDay } = schedule.loan;
       const date = getDueDate(monthIndex, dueDay);

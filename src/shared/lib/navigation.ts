@@ -14,3 +14,8 @@ export function openRun(runId: string): void {
 export function openOptimize(): void {
   router.navigate('/optimize');
 }
+
+/** Opens a new offer that becomes the plan's scenario once it is saved. */
+export function openOfferForPlan(): void {
+  router.navigate('/scenarios/new?useInPlan=true');
+}

@@ -14,6 +14,7 @@ import type { PlanInputs } from '@/shared/domain/plans/plan';
 import type { Block, Warning } from '@/shared/domain/plans/warning';
 import { applyScenario } from '@/shared/domain/refinance/closing';
 import { useFormatter } from '@/shared/lib/i18n/FormatterContext';
+import { openOfferForPlan } from '@/shared/lib/navigation';
 import { AlertList } from '@/shared/ui/components/AlertList';
 import type { NoticeAction } from '@/shared/ui/components/Notice';
 
@@ -44,7 +45,7 @@ export function BudgetAlerts({ alerts, inputs, onApply }: Props): ReactNode {
     if (canRefinanceHelp(alert)) {
       actions.push({
         label: t('budget.fixes.refinance'),
-        onPress: () => router.navigate('/scenarios/new?useInPlan=true'),
+        onPress: openOfferForPlan,
       });
     }
     if (alert.code === 'no_loans') {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { BudgetSettings } from '@/shared/domain/budget/budget';
+import { type BudgetSettings, hasFloor } from '@/shared/domain/budget/budget';
 import { buildBudgetFit, type WhatIf } from '@/shared/domain/budget/whatIf';
 import { useFormatter } from '@/shared/lib/i18n/FormatterContext';
 import { StackedBar, Swatch } from '@/shared/ui/charts/StackedBar';
@@ -27,9 +27,7 @@ export function BudgetBar({ whatIf, settings }: Props): ReactNode {
     fit.shortfall > 0
       ? t('budget.bar.exceeds', { amount: formatMoney(fit.shortfall) })
       : t('budget.bar.fits', { amount: formatMoney(fit.spare) });
-  const hasFloors = settings.loanRules.some(
-    (rule) => rule.atLeast !== null || rule.clearBy !== null,
-  );
+  const hasFloors = settings.loanRules.some(hasFloor);
   const minimums = {
     label: t(hasFloors ? 'budget.bar.minimumsAndFloors' : 'budget.bar.minimums'),
     amount: whatIf.required,

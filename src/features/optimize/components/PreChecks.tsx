@@ -6,6 +6,7 @@ import { canRefinanceHelp } from '@/shared/domain/budget/fixes';
 import { getStrategy, type PlanInputs } from '@/shared/domain/plans/plan';
 import { type Block, getAlertSource, type Warning } from '@/shared/domain/plans/warning';
 import { applyScenario } from '@/shared/domain/refinance/closing';
+import { openOfferForPlan } from '@/shared/lib/navigation';
 import { AlertList } from '@/shared/ui/components/AlertList';
 import { Caption, Heading } from '@/shared/ui/components/AppText';
 import { Column } from '@/shared/ui/components/Layout';
@@ -31,11 +32,12 @@ export function PreChecks({ alerts, inputs }: Props): ReactNode {
         href: `/scenarios/${inputs.scenario?.id}`,
       },
     };
-    const links: { label: string; href: string }[] = [linkBySource[getAlertSource(alert)]];
+    const { label, href } = linkBySource[getAlertSource(alert)];
+    const actions: NoticeAction[] = [{ label, onPress: () => router.navigate(href) }];
     if (canRefinanceHelp(alert)) {
-      links.push({ label: t('budget.fixes.refinance'), href: '/scenarios/new?useInPlan=true' });
+      actions.push({ label: t('budget.fixes.refinance'), onPress: openOfferForPlan });
     }
-    return links.map(({ label, href }) => ({ label, onPress: () => router.navigate(href) }));
+    return actions;
   }
 
   return (

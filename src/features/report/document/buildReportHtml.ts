@@ -1,6 +1,7 @@
 import { buildRunFigures } from '@/shared/domain/figures/runFigures';
-import { buildPlanSchedules, buildScheduleRows } from '@/shared/domain/plans/schedule';
-import { getPlannedLoans, type Run } from '@/shared/domain/runs/run';
+import { buildScheduleRows } from '@/shared/domain/plans/schedule';
+import type { Run } from '@/shared/domain/runs/run';
+import { buildRunSchedules } from '@/shared/domain/runs/runSchedules';
 import { t } from '@/shared/lib/i18n';
 import type { Formatter } from '@/shared/lib/i18n/formatter';
 import { LOGO_SVG } from '@/shared/ui/theme/mark';
@@ -29,11 +30,10 @@ export function getReportName(run: Run): string {
 
 function createDetailSections(context: ReportContext): Section[] {
   const { run, options } = context;
-  const months = buildScheduleRows(
-    buildPlanSchedules(run, getPlannedLoans(run), run.inputsSnapshot.today),
-  );
+  const schedules = buildRunSchedules(run);
+  const months = buildScheduleRows(schedules);
   return [
-    createChartSection(context),
+    createChartSection(context, schedules),
     createLoansSection(context),
     createStepsSection(context),
     createYearsSection(context, months),

@@ -51,12 +51,18 @@ export function getLoanRule(rules: readonly LoanRule[], loanId: string): LoanRul
   return rules.find((rule) => rule.loanId === loanId) ?? createEmptyRule(loanId);
 }
 
+export function hasFloor(rule: LoanRule): boolean {
+  return rule.atLeast !== null || rule.clearBy !== null;
+}
+
+export function hasLoanCap(rule: LoanRule): boolean {
+  return rule.isMinimumOnly || rule.atMost !== null;
+}
+
 /** Replaces the loan's rule. An empty rule is removed. */
 export function setLoanRule(rules: readonly LoanRule[], next: LoanRule): LoanRule[] {
   const otherRules = rules.filter((rule) => rule.loanId !== next.loanId);
-  const isEmpty =
-    next.atLeast === null && next.atMost === null && next.clearBy === null && !next.isMinimumOnly;
-  return isEmpty ? otherRules : [...otherRules, next];
+  return hasFloor(next) || hasLoanCap(next) ? [...otherRules, next] : otherRules;
 }
 
 /** Returns the cap less the buffer, or Infinity without a cap. */

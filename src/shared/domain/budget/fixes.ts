@@ -1,6 +1,14 @@
 import { toMonthIndex } from '../calendar/calendar';
 import { MAX_TERM_MONTHS } from '../limits';
-import { type BudgetSettings, getBudget, getLoanRule, setLoanRule } from './budget';
+import {
+  type BudgetSettings,
+  getBudget,
+  getLoanRule,
+  hasFloor,
+  hasLoanCap,
+  type LoanRule,
+  setLoanRule,
+} from './budget';
 import { findDebtFreeCap } from './debtFreeBy';
 import { sumCurrentPayments } from '../loans/totals';
 import { addMoney, subtractMoney, toCents } from '../money/money';
@@ -26,8 +34,8 @@ function findShortfallFixes(
   ];
   const largestBuffer = subtractMoney(settings.monthlyCap ?? 0, required);
   if (largestBuffer >= 0) fixes.push({ kind: 'set_buffer', buffer: largestBuffer });
-  for (const { loanId, atLeast, clearBy } of settings.loanRules) {
-    if (atLeast !== null || clearBy !== null) fixes.push({ kind: 'drop_floor', loanId });
+  for (const { loanId } of settings.loanRules.filter(hasFloor)) {
+    fixes.push({ kind: 'drop_floor', loanId });
   }
   return fixes;
 }
@@ -44,9 +52,8 @@ function findThresholdFixes(warning: AlertOf<'near_cap'>, settings: BudgetSettin
   return [{ kind: 'set_buffer', buffer: warning.clearingBuffer }, samePaymentFix];
 }
 
-function hasLoanCap(settings: BudgetSettings, loanId: string): boolean {
-  const rule = getLoanRule(settings.loanRules, loanId);
-  return rule.isMinimumOnly || rule.atMost !== null;
+function isLoanCapped(settings: BudgetSettings, loanId: string): boolean {
+  return hasLoanCap(getLoanRule(settings.loanRules, loanId));
 }
 
 function findUnderpaymentFixes(
@@ -54,7 +61,7 @@ function findUnderpaymentFixes(
   floor: number,
   settings: BudgetSettings,
 ): BudgetFix[] {
-  if (hasLoanCap(settings, loanId)) return [{ kind: 'drop_loan_cap', loanId }];
+  if (isLoanCapped(settings, loanId)) return [{ kind: 'drop_loan_cap', loanId }];
   const currentFloor = getLoanRule(settings.loanRules, loanId).atLeast ?? 0;
   return floor > currentFloor ? [{ kind: 'set_floor', loanId, floor }] : [];
 }
@@ -63,7 +70,7 @@ function findPayoffFixes(
   { loanId, workingPayment }: AlertOf<'never_pays_off'>,
   inputs: PlanInputs,
 ): BudgetFix[] {
-  if (inputs.settings.goal === 'faster_payoff' && !hasLoanCap(inputs.settings, loanId)) {
+  if (inputs.settings.goal === 'faster_payoff' && !isLoanCapped(inputs.settings, loanId)) {
     const result = findDebtFreeCap(inputs, toMonthIndex(inputs.today) + MAX_TERM_MONTHS - 1);
     if (result.kind === 'cap') return [{ kind: 'raise_cap', cap: result.cap }];
   }
@@ -96,7 +103,7 @@ function findCandidateFixes(alert: Block | Warning, inputs: PlanInputs): BudgetF
     case 'clear_by_missed':
       return [
         {
-          kind: hasLoanCap(settings, alert.loanId) ? 'drop_loan_cap' : 'drop_floor',
+          kind: isLoanCapped(settings, alert.loanId) ? 'drop_loan_cap' : 'drop_floor',
           loanId: alert.loanId,
         },
       ];
@@ -120,6 +127,15 @@ export function canRefinanceHelp(alert: Block | Warning): boolean {
   );
 }
 
+function changeLoanRule(
+  settings: BudgetSettings,
+  loanId: string,
+  changes: Partial<LoanRule>,
+): BudgetSettings {
+  const rule = { ...getLoanRule(settings.loanRules, loanId), ...changes };
+  return { ...settings, loanRules: setLoanRule(settings.loanRules, rule) };
+}
+
 export function applyFix(settings: BudgetSettings, fix: BudgetFix): BudgetSettings {
   switch (fix.kind) {
     case 'set_cap':
@@ -129,12 +145,11 @@ export function applyFix(settings: BudgetSettings, fix: BudgetFix): BudgetSettin
       return { ...settings, bufferAmount: fix.buffer };
     case 'set_cap_and_buffer':
       return { ...settings, monthlyCap: fix.cap, bufferAmount: fix.buffer };
-    default: {
-      const rule = { ...getLoanRule(settings.loanRules, fix.loanId) };
-      if (fix.kind === 'set_floor') rule.atLeast = fix.floor;
-      if (fix.kind === 'drop_floor') Object.assign(rule, { atLeast: null, clearBy: null });
-      if (fix.kind === 'drop_loan_cap') Object.assign(rule, { atMost: null, isMinimumOnly: false });
-      return { ...settings, loanRules: setLoanRule(settings.loanRules, rule) };
-    }
+    case 'set_floor':
+      return changeLoanRule(settings, fix.loanId, { atLeast: fix.floor });
+    case 'drop_floor':
+      return changeLoanRule(settings, fix.loanId, { atLeast: null, clearBy: null });
+    case 'drop_loan_cap':
+      return changeLoanRule(settings, fix.loanId, { atMost: null, isMinimumOnly: false });
   }
 }

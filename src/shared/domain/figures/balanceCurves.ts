@@ -2,14 +2,14 @@ import { createRange, sumBy } from '../arrays';
 import { type ChartPoint, sampleEvenly } from './chartScale';
 import { type MonthIndex, toMonthIndex } from '../calendar/calendar';
 import { fromCents } from '../money/money';
-import { getDebtFreeDate, type Plan } from '../plans/plan';
+import { getDebtFreeDate } from '../plans/plan';
 import {
   buildAsTodaySchedules,
-  buildPlanSchedules,
   getClosingBalanceCents,
+  getLastMonthIndex,
   type LoanSchedule,
 } from '../plans/schedule';
-import { getPlannedLoans, type RunResult } from '../runs/run';
+import type { RunResult } from '../runs/run';
 
 const MAX_CURVE_POINTS = 60;
 const MAX_GROWTH_RATIO = 2;
@@ -27,9 +27,8 @@ function buildCurve(
   }));
 }
 
-export function buildPlanCurve(run: RunResult, plan: Plan): ChartPoint[] {
-  const schedules = buildPlanSchedules(plan, getPlannedLoans(run), run.inputsSnapshot.today);
-  return buildCurve(schedules, run, toMonthIndex(getDebtFreeDate(plan)));
+export function buildPlanCurve(run: RunResult, schedules: readonly LoanSchedule[]): ChartPoint[] {
+  return buildCurve(schedules, run, Math.max(...schedules.map(getLastMonthIndex)));
 }
 
 /** A baseline that never ends stops with the chosen plan, or once it would dwarf the chart. */

@@ -4,13 +4,13 @@ import { toCents } from '../money/money';
 import { projectAsToday } from '../plans/asToday';
 import {
   buildAsTodaySchedules,
-  buildPlanSchedules,
   getClosingBalanceCents,
   type LoanSchedule,
 } from '../plans/schedule';
 import type { RefinancePreview } from '../refinance/preview';
 import { getChosenLoans } from '../refinance/scenario';
-import { getPlannedLoans, type Run } from '../runs/run';
+import type { Run } from '../runs/run';
+import { buildRunSchedules } from '../runs/runSchedules';
 
 /** A loan that still exists, beside its projection in the locked plan. */
 export interface FollowedLoan extends TrackedLoan {
@@ -29,7 +29,7 @@ function buildFollowedSchedules(
   pendingRefinance: RefinancePreview | null,
 ): LoanSchedule[] {
   const { loans, today } = run.inputsSnapshot;
-  const schedules = buildPlanSchedules(run, getPlannedLoans(run), today);
+  const schedules = buildRunSchedules(run);
   if (!pendingRefinance) return schedules;
   // Until the refinance is taken, the loans that it replaces are still owed their payments.
   const oldLoans = getChosenLoans(pendingRefinance.offer, loans);

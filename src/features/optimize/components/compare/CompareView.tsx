@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { buildAsTodayCurve, buildPlanCurve } from '@/shared/domain/figures/balanceCurves';
 import { buildComparison, listPlans } from '@/shared/domain/figures/comparison';
 import type { Strategy } from '@/shared/domain/plans/plan';
+import { buildRunSchedules } from '@/shared/domain/runs/runSchedules';
 import { useAsyncAction } from '@/shared/lib/hooks/useAsyncAction';
 import { describeBalanceChart } from '@/shared/lib/i18n/describe/plan';
 import { useFormatter } from '@/shared/lib/i18n/FormatterContext';
@@ -44,7 +45,7 @@ export function CompareView({ run, figures }: ResultProps): ReactNode {
       },
       ...listPlans(run).map((plan) => ({
         label: t(`plan.strategies.${plan.strategy}`),
-        points: buildPlanCurve(run, plan),
+        points: buildPlanCurve(run, buildRunSchedules(run, plan)),
         ...LINE_STYLES[plan.strategy],
       })),
     ],

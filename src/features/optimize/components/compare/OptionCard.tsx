@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import type { Day } from '@/shared/domain/calendar/calendar';
 import type { ComparisonOption } from '@/shared/domain/figures/comparison';
 import type { Strategy } from '@/shared/domain/plans/plan';
+import { describePayoffMonth } from '@/shared/lib/i18n/describe/loan';
 import { describeSaving } from '@/shared/lib/i18n/describe/plan';
 import { useFormatter } from '@/shared/lib/i18n/FormatterContext';
 import { Swatch } from '@/shared/ui/charts/StackedBar';
@@ -32,8 +32,6 @@ export function OptionCard({ option, color, isChosen, onChoose }: Props): ReactN
   const { key, totalInterest, saving } = option;
   const { width, fontScale } = useWindowDimensions();
   const name = t(`plan.strategies.${key}`);
-  const formatPayoff = (date: Day | null): string =>
-    date === null ? t('common.never') : formatter.formatMonth(date);
   const chooseButton = onChoose && key !== 'as_today' && (
     <Button
       variant="pill"
@@ -58,8 +56,11 @@ export function OptionCard({ option, color, isChosen, onChoose }: Props): ReactN
         columnCount={width / fontScale >= SINGLE_LINE_WIDTH ? 4 : 2}
         facts={[
           { label: t('plan.schedule.payment'), value: formatter.formatMoney(option.payment) },
-          { label: t('plan.firstPayoff'), value: formatPayoff(option.firstPayoffDate) },
-          { label: t('plan.debtFree'), value: formatPayoff(option.debtFreeDate) },
+          {
+            label: t('plan.firstPayoff'),
+            value: describePayoffMonth(option.firstPayoffDate, formatter),
+          },
+          { label: t('plan.debtFree'), value: describePayoffMonth(option.debtFreeDate, formatter) },
           {
             label: t('plan.schedule.interest'),
             value:

@@ -2,12 +2,11 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 
 import type { Step } from '@/shared/domain/figures/steps';
 import {
-  buildPlanSchedules,
   buildScheduleRows,
   groupRowsByYear,
   type ScheduleYear,
 } from '@/shared/domain/plans/schedule';
-import { getPlannedLoans } from '@/shared/domain/runs/run';
+import { buildRunSchedules } from '@/shared/domain/runs/runSchedules';
 import { t } from '@/shared/lib/i18n';
 import type { Formatter } from '@/shared/lib/i18n/formatter';
 import { useFormatter } from '@/shared/lib/i18n/FormatterContext';
@@ -37,12 +36,10 @@ function buildYearLines(year: ScheduleYear, { formatMonthName }: Formatter): Sch
 export function StepsView({ run, figures: { steps } }: ResultProps): ReactNode {
   const formatter = useFormatter();
   const [loanId, setLoanId] = useState(ALL_LOANS);
+  const allSchedules = useMemo(() => buildRunSchedules(run), [run]);
   const schedules = useMemo(
-    () =>
-      buildPlanSchedules(run, getPlannedLoans(run), run.inputsSnapshot.today).filter(
-        ({ loan }) => loanId === ALL_LOANS || loan.id === loanId,
-      ),
-    [run, loanId],
+    () => allSchedules.filter(({ loan }) => loanId === ALL_LOANS || loan.id === loanId),
+    [allSchedules, loanId],
   );
   const years = useMemo(() => groupRowsByYear(buildScheduleRows(schedules)), [schedules]);
   const widths = useCellWidths(years);

@@ -1,5 +1,6 @@
 import { buildAsTodayCurve, buildPlanCurve } from '@/shared/domain/figures/balanceCurves';
 import { type ChartPoint, createChartScale } from '@/shared/domain/figures/chartScale';
+import type { LoanSchedule } from '@/shared/domain/plans/schedule';
 import { t } from '@/shared/lib/i18n';
 import { describeBalanceChart } from '@/shared/lib/i18n/describe/plan';
 import { colors } from '@/shared/ui/theme/colors';
@@ -23,7 +24,10 @@ function scaleValue(
   return start + ((value - min) / (max - min)) * (end - start);
 }
 
-export function createChartSection({ run, figures, formatter, width }: ReportContext): Section {
+export function createChartSection(
+  { run, figures, formatter, width }: ReportContext,
+  schedules: readonly LoanSchedule[],
+): Section {
   const series = [
     {
       label: t('plan.strategies.as_today'),
@@ -32,7 +36,7 @@ export function createChartSection({ run, figures, formatter, width }: ReportCon
     },
     {
       label: t('report.highlights.thisPlan'),
-      points: buildPlanCurve(run, run),
+      points: buildPlanCurve(run, schedules),
       stroke: html`stroke="${colors.navy}" stroke-width="2"`,
     },
   ];

@@ -19,3 +19,7 @@ export function describePromo(
     })
   );
 }
+
+export function describePayoffMonth(payoffDate: Day | null, { formatMonth }: Formatter): string {
+  return payoffDate === null ? t('common.never') : formatMonth(payoffDate);
+}

@@ -1,10 +1,10 @@
-import type { Day } from '@/shared/domain/calendar/calendar';
 import { addMoney, subtractMoney } from '@/shared/domain/money/money';
 import type { RefinancePreview } from '@/shared/domain/refinance/preview';
 import type { RefinanceOffer } from '@/shared/domain/refinance/scenario';
 
 import type { Formatter } from '../formatter';
 import { t } from '../index';
+import { describePayoffMonth } from './loan';
 
 interface RefinanceFact {
   label: string;
@@ -95,12 +95,10 @@ export function describeRefinanceFacts(
   preview: RefinancePreview,
   formatter: Formatter,
 ): RefinanceFact[] {
-  const { formatMoney, formatMonth, formatPercent } = formatter;
+  const { formatMoney, formatPercent } = formatter;
   const { interestBefore, interestAfter, aprWithFeesPct, quotedBreakEvenMonth, offer } = preview;
   const notApplicable = t('common.notApplicable');
   const keepCost = interestBefore === null ? t('common.noEnd') : formatMoney(interestBefore);
-  const formatPayoff = (date: Day | null): string =>
-    date === null ? t('common.never') : formatMonth(date);
   const facts = [
     ['payment', formatMoney(preview.previousPayment), formatMoney(preview.newPayment)],
     ['interest', keepCost, formatMoney(interestAfter)],
@@ -112,7 +110,11 @@ export function describeRefinanceFacts(
       aprWithFeesPct === null ? notApplicable : formatPercent(aprWithFeesPct),
     ],
     ['cashAtClosing', notApplicable, describeCashAtClosing(preview, formatter)],
-    ['payoff', formatPayoff(preview.payoffDateBefore), formatPayoff(preview.payoffDateAfter)],
+    [
+      'payoff',
+      describePayoffMonth(preview.payoffDateBefore, formatter),
+      describePayoffMonth(preview.payoffDateAfter, formatter),
+    ],
     ['breakEven', notApplicable, describeBreakEven(preview)],
     [
       'quotedBreakEven',
